@@ -1,0 +1,26 @@
+import type { ObservedRecord } from './record';
+import type { Timestamp } from './time';
+
+export const MATCH_STATES = ['auto', 'manual', 'separate'] as const;
+export type MatchState = (typeof MATCH_STATES)[number];
+
+export const UNMATCHED_REASONS = ['name_and_model', 'name_only', 'shared_key', 'no_key'] as const;
+export type UnmatchedReason = (typeof UNMATCHED_REASONS)[number];
+
+/** An observed record after matching. */
+export interface SourceRecord extends ObservedRecord {
+  deviceId: string;
+  sourceName: string;
+  matchConfidence: number;
+  matchState: MatchState;
+  /** Non-null while the record awaits a decision in Matching Review. */
+  unmatchedReason: UnmatchedReason | null;
+  /** Records that may be the same device. */
+  candidateRecordIds: string[];
+  /** The dead twin of a node that was paired again. */
+  leftover: boolean;
+  /** Carried over from an earlier scan, because its source did not report it in this one. */
+  stale: boolean;
+  /** The last scan in which the source listed it. */
+  listedAt: Timestamp;
+}
