@@ -1,0 +1,34 @@
+import { AppState } from 'react-native';
+import { expect, it, vi } from 'vitest';
+
+import { CancelledError } from '@/lib/util/cancellation';
+import { createForegroundDiscovery } from '@/src/platform/foreground-discovery';
+
+vi.mock('react-native', () => ({
+  AppState: { currentState: 'inactive', addEventListener: vi.fn(() => ({ remove: vi.fn() })) },
+}));
+
+function startBrowseWhileInactive() {
+  const bridge = { browseServices: vi.fn(), stopBrowsing: vi.fn() };
+  const discovery = createForegroundDiscovery(bridge);
+  const result = discovery.browseServices(['_meshcop._udp'], 5000);
+  const [, emitAppState] = AppState.addEventListener.mock.lastCall;
+  return { bridge, discovery, result, emitAppState };
+}
+
+it('starts the browse only when the app becomes active', async () => {
+  const { bridge, result, emitAppState } = startBrowseWhileInactive();
+  await new Promise(setImmediate);
+  expect(bridge.browseServices).not.toHaveBeenCalled();
+  emitAppState('active');
+  await result;
+  expect(bridge.browseServices).toHaveBeenCalledWith(['_meshcop._udp'], 5000);
+});
+
+it('does not start a browse that was stopped while waiting', async () => {
+  const { bridge, discovery, result, emitAppState } = startBrowseWhileInactive();
+  discovery.stopBrowsing();
+  emitAppState('active');
+  await expect(result).rejects.toThrow(CancelledError);
+  expect(bridge.browseServices).not.toHaveBeenCalled();
+});
