@@ -1,6 +1,6 @@
 import type { Certified } from './certification';
 import type { BatteryStatus, BootReason, DeviceCategory, HardwareKeys, Transport } from './record';
-import type { ThreadRole } from './thread';
+import { isRouterRole, type ThreadRole } from './thread';
 import type { Timestamp } from './time';
 
 export interface FabricSlots {
@@ -21,6 +21,8 @@ export interface Device {
   hardwareKeys: HardwareKeys;
   transport: Transport;
   threadRole: ThreadRole;
+  /** The role comes from other devices' tables, not from the device. */
+  roleInferred: boolean;
   isBorderRouter: boolean;
   isMatterNode: boolean;
   certified: Certified;
@@ -63,4 +65,18 @@ export interface Fabric {
   label: string | null;
   vendorId: number | null;
   deviceIds: string[];
+}
+
+export function isRouter(device: Device): boolean {
+  return device.isBorderRouter || isRouterRole(device.threadRole);
+}
+
+/** Routes end at a border router, or at a router that stands in for one. */
+export function isRouteRoot(device: Device): boolean {
+  return device.isBorderRouter || device.possibleBorderRouter;
+}
+
+/** The devices of every list and count. */
+export function listIdentifiedDevices(devices: readonly Device[]): Device[] {
+  return devices.filter((device) => !device.unidentified);
 }

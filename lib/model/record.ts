@@ -31,6 +31,10 @@ export type RecordKind = (typeof RECORD_KINDS)[number];
 export const TRANSPORTS = ['thread', 'wifi', 'ethernet', 'other'] as const;
 export type Transport = (typeof TRANSPORTS)[number];
 
+export function isWifiOrEthernet(transport: Transport | null): boolean {
+  return transport === 'wifi' || transport === 'ethernet';
+}
+
 export const DEVICE_CATEGORIES = [
   'light',
   'plug',

@@ -1,0 +1,9 @@
+import type { Device } from '@/lib/model/device';
+import type { SourceRecord } from '@/lib/model/match';
+
+/** A device under construction, with its records in order of trust. Later build stages fill it in. */
+export interface DeviceProfile {
+  device: Device;
+  /** Without dead twins. */
+  records: SourceRecord[];
+}

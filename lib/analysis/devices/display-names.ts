@@ -1,0 +1,30 @@
+import { groupBy } from '@/lib/util/collections';
+
+import type { DeviceProfile } from './device-profile';
+
+const SUFFIX_LENGTH = 4;
+
+/** Tried in order until the names differ. The last always does. */
+const QUALIFIERS: ((profile: DeviceProfile) => string | null | undefined)[] = [
+  ({ device }) => device.room,
+  ({ device: { hardwareKeys } }) =>
+    (hardwareKeys.extAddress ?? hardwareKeys.serialNumber)?.slice(-SUFFIX_LENGTH).toUpperCase(),
+  ({ device }) => `no. ${device.id.slice(1)}`,
+];
+
+/** Adds the room or the end of the address to names that would read alike. */
+export function disambiguateNames(profiles: readonly DeviceProfile[], qualifierIndex = 0): void {
+  const getQualifier = QUALIFIERS[qualifierIndex];
+  if (!getQualifier) return;
+  groupBy(profiles, ({ device }) => device.displayName.toLowerCase()).forEach((namesakes) => {
+    if (namesakes.length === 1) return;
+    const qualifiers = namesakes.map(getQualifier);
+    if (new Set(qualifiers).size > 1) {
+      namesakes.forEach(({ device }, index) => {
+        const qualifier = qualifiers[index];
+        if (qualifier) device.displayName += ` (${qualifier})`;
+      });
+    }
+    disambiguateNames(namesakes, qualifierIndex + 1);
+  });
+}

@@ -1,0 +1,81 @@
+import { type Device, isRouter } from '@/lib/model/device';
+import type { Finding } from '@/lib/model/finding';
+import type { FindingEvidence } from '@/lib/model/finding-evidence';
+import { groupLinksByReporter, indexRoutes } from '@/lib/model/report-index';
+import type { Link } from '@/lib/model/topology';
+import { groupBy, listUnique } from '@/lib/util/collections';
+
+import { hasWeakLqi, hasWeakSignal, isLosingMessages } from '../../topology/link-quality';
+import { findFartherEnd, listCurrentDependentIds } from '../../topology/weak-links';
+import { createFinding, type FindingContext, type FindingRule } from '../finding-context';
+
+function createLinkEvidence(link: Link): FindingEvidence {
+  const { fromDeviceId, toDeviceId, avgRssi, lqi, lqiOut, messageErrorRate } = link;
+  return { kind: 'link', fromDeviceId, toDeviceId, avgRssi, lqi, lqiOut, messageErrorRate };
+}
+
+function isMarginal(link: Link): boolean {
+  return link.lqiOut === 1 || (link.weak && hasWeakSignal(link));
+}
+
+function isUnexplainedHarm({ explainedMessageLossIds }: FindingContext, link: Link): boolean {
+  const isLossExplained =
+    explainedMessageLossIds.has(link.fromDeviceId) || explainedMessageLossIds.has(link.toDeviceId);
+  return hasWeakLqi(link) || (isLosingMessages(link) && !isLossExplained);
+}
+
+/** A router that publishes no table may have a better link that nobody reports. */
+function isRouteInDoubt(context: FindingContext, deviceId: string): boolean {
+  return (
+    isRouter(context.devicesById.get(deviceId) as Device) &&
+    (indexRoutes(context.routes).get(deviceId)?.estimated === true ||
+      !groupLinksByReporter(context.links).has(deviceId))
+  );
+}
+
+export const findWeakLinksInUse: FindingRule = (context) => {
+  const suspectLinks = context.links.filter(
+    (link) => !link.lastKnown && (isMarginal(link) || isLosingMessages(link)),
+  );
+  const findings: Finding[] = [];
+  const marginalLinks = new Map<string, Link>();
+  groupBy(suspectLinks, (link) => findFartherEnd(context.routes, link)).forEach(
+    (links, deviceId) => {
+      const harmfulLinks = links.filter((link) => isUnexplainedHarm(context, link));
+      if (harmfulLinks.length === 0) {
+        const marginalLink = links.find(isMarginal);
+        if (marginalLink) marginalLinks.set(deviceId, marginalLink);
+        return;
+      }
+      const isInDoubt = isRouteInDoubt(context, deviceId);
+      const affectedDeviceIds = listCurrentDependentIds(context, deviceId);
+      if (!isInDoubt)
+        [deviceId, ...affectedDeviceIds].forEach((id) => context.explainedDropIds.add(id));
+      findings.push(
+        createFinding('weak_link_in_use', isInDoubt ? 'warning' : 'problem', {
+          culpritDeviceIds: [deviceId],
+          affectedDeviceIds,
+          evidence: [
+            ...harmfulLinks.map(createLinkEvidence),
+            ...(isInDoubt ? [{ kind: 'route_estimated' } as const] : []),
+          ],
+        }),
+      );
+    },
+  );
+
+  if (marginalLinks.size > 0) {
+    const culpritDeviceIds = [...marginalLinks.keys()];
+    findings.push(
+      createFinding('weak_link_in_use', 'warning', {
+        subject: 'marginal',
+        culpritDeviceIds,
+        affectedDeviceIds: listUnique(
+          culpritDeviceIds.flatMap((id) => listCurrentDependentIds(context, id)),
+        ),
+        evidence: [...marginalLinks.values()].map(createLinkEvidence),
+      }),
+    );
+  }
+  return findings;
+};

@@ -1,0 +1,115 @@
+import type { CertificationList } from '@/lib/model/certification';
+import type { Device } from '@/lib/model/device';
+import { isWifiOrEthernet } from '@/lib/model/record';
+import type { DeviceScore, ScoreEvidence } from '@/lib/model/score';
+import type { Outage } from '@/lib/model/source';
+import type { TimeRange } from '@/lib/model/time';
+
+import { THRESHOLDS } from '../thresholds';
+import { findRestarts, isShortOutage, type WatchedDevice } from './availability';
+import { CERTIFIED_BY_BASIS, findCertificationBasis } from './certification';
+import { sumCounterRises } from './counters';
+import type { DeviceHistory } from './device-history';
+import { gradeScore } from './grade-scale';
+
+export interface TrackedDevice {
+  device: Device;
+  history: DeviceHistory;
+}
+
+/** Counts each drop once, whether a scan, Home Assistant's history or both saw it. */
+function collectDrops(
+  { availability, scanDrops }: DeviceHistory,
+  restarts: readonly TimeRange[],
+): Pick<ScoreEvidence, 'dropTimes' | 'availability'> {
+  if (!availability) return { dropTimes: scanDrops.map((drop) => drop.end), availability };
+  const isInRestart = ({ start }: Outage): boolean =>
+    restarts.some((restart) => restart.start <= start && start < restart.end);
+  const isRestartOnly = (outage: Outage): boolean =>
+    isInRestart(outage) && isShortOutage(outage, availability);
+  const isDrop = (outage: Outage): boolean =>
+    outage.start > availability.start && !isInRestart(outage);
+
+  const dropTimes = availability.outages.filter(isDrop).map((outage) => outage.start);
+  for (const drop of scanDrops) {
+    const isInHistory = availability.outages.some(
+      (outage) =>
+        (isDrop(outage) || isRestartOnly(outage)) &&
+        outage.start <= drop.end + THRESHOLDS.sharedDropSpreadMs &&
+        (outage.end ?? Infinity) >= drop.start,
+    );
+    if (!isInHistory) dropTimes.push(drop.end);
+  }
+  return {
+    dropTimes: dropTimes.sort((first, second) => first - second),
+    availability: {
+      ...availability,
+      outages: availability.outages.filter((outage) => !isRestartOnly(outage)),
+    },
+  };
+}
+
+function computeScore(scanId: string, device: Device, evidence: ScoreEvidence): DeviceScore {
+  const { observations, dropTimes, roleChangeCount } = evidence;
+  const { scoreWeightPercent: weights, stabilityPenalty, certificationScore } = THRESHOLDS;
+  const isMeasured = observations.length > 0;
+  const certification = certificationScore[device.certified];
+  const stability = Math.max(0, 100 - stabilityPenalty * (dropTimes.length + roleChangeCount));
+  const reachability = isMeasured
+    ? Math.round((100 * observations.filter(Boolean).length) / observations.length)
+    : 0;
+  // Integer weights keep an exact half exact, so that it rounds up.
+  const score = Math.round(
+    (weights.stability * stability +
+      weights.reachability * reachability +
+      weights.certification * certification) /
+      100,
+  );
+  return {
+    scanId,
+    deviceId: device.id,
+    stability: isMeasured ? stability : null,
+    reachability: isMeasured ? reachability : null,
+    certification,
+    score: isMeasured ? score : null,
+    grade: isMeasured ? gradeScore(score) : null,
+    reachable: device.reachable,
+    evidence,
+  };
+}
+
+/** Scores each device, and sets its `certified` field. */
+export function scoreDevices(
+  scanId: string,
+  trackedDevices: readonly TrackedDevice[],
+  certifications: CertificationList,
+): DeviceScore[] {
+  const watchedDevices: WatchedDevice[] = [];
+  trackedDevices.forEach(({ device, history: { availability } }) => {
+    if (availability)
+      watchedDevices.push({ availability, isWifiOrEthernet: isWifiOrEthernet(device.transport) });
+  });
+  const restarts = findRestarts(watchedDevices);
+  return trackedDevices.map(({ device, history }) => {
+    const certificationBasis = findCertificationBasis(device.hardwareKeys, certifications);
+    device.certified = CERTIFIED_BY_BASIS[certificationBasis];
+    const { dropTimes, availability } = collectDrops(history, restarts);
+    return computeScore(scanId, device, {
+      observations: history.observations,
+      dropTimes,
+      roleChangeCount: history.roleChangeTimes.length,
+      rebootCount: sumCounterRises(history.counterRises, 'rebootCount'),
+      detachCount: sumCounterRises(history.counterRises, 'detachCount'),
+      parentChangeCount: sumCounterRises(history.counterRises, 'parentChangeCount'),
+      transmitSample: history.transmit?.sample ?? null,
+      availability,
+      certificationBasis,
+    });
+  });
+}
+
+export function computeHomeScore(deviceScores: readonly DeviceScore[]): number | null {
+  const scores = deviceScores.map(({ score }) => score).filter((score) => score !== null);
+  if (scores.length === 0) return null;
+  return Math.round(scores.reduce((total, score) => total + score, 0) / scores.length);
+}
