@@ -13,7 +13,10 @@ export interface Settings {
   anonymizeDefault: boolean;
   autoScan: boolean;
   onboardingComplete: boolean;
+  /** The home service's home to scan. */
   selectedHomeId: string | null;
+  /** The home that shares the primary history with Home Assistant and files. */
+  firstSelectedHomeId: string | null;
 }
 
 export const DEFAULT_SETTINGS: Settings = {
@@ -27,4 +30,14 @@ export const DEFAULT_SETTINGS: Settings = {
   autoScan: true,
   onboardingComplete: false,
   selectedHomeId: null,
+  firstSelectedHomeId: null,
 };
+
+export const PRIMARY_HOME_ID = 'primary';
+
+/** The home id in storage keys. Each further home of the home service has a history of its own. */
+export function getStorageHomeId({ selectedHomeId, firstSelectedHomeId }: Settings): string {
+  return selectedHomeId === null || selectedHomeId === firstSelectedHomeId
+    ? PRIMARY_HOME_ID
+    : selectedHomeId;
+}
