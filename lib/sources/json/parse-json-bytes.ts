@@ -9,7 +9,11 @@ const CHUNK_BYTE_LENGTH = 16 * 1024;
 
 /** Whether an integer beyond 2^53 is spelled as a tool that holds it in a double would write it. */
 function isDoubleSpelling(text: string, value: number): boolean {
-  return text === String(value) || BigInt(text) === BigInt(value) || /^\d{17}0{2,}$/.test(text);
+  const seventeenDigits = value
+    .toExponential(16)
+    .replace(/\.|e.*/g, '')
+    .padEnd(text.length, '0');
+  return text === String(value) || text === seventeenDigits || BigInt(text) === BigInt(value);
 }
 
 /** Keeps integers beyond 2^53 as bigint, and notes whether any of them still has all its digits. */

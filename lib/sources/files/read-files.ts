@@ -1,0 +1,59 @@
+import type { CryptoAccess, PickedFile } from '@/lib/model/services';
+import type { SourceResult } from '@/lib/model/source';
+import { SourceError, type SourceIssue } from '@/lib/model/source-issue';
+import { MAX_INPUT_BYTES } from '@/lib/sources/json/limits';
+import { type ParsedJson, parseJsonBytes } from '@/lib/sources/json/parse-json-bytes';
+import { decodeDump } from '@/lib/sources/matter/decode-dump';
+import { type Checkpoint, createCheckpoint } from '@/lib/util/checkpoint';
+
+export interface DiagnosticsFile extends SourceResult {
+  /** SHA-256 of its bytes. */
+  hash: string;
+}
+
+export interface FileContents {
+  diagnosticsFiles: DiagnosticsFile[];
+  /** Why each of the other files could not be used. */
+  rejections: SourceIssue[];
+}
+
+async function readBytes(file: PickedFile): Promise<Uint8Array> {
+  if (file.byteLength > MAX_INPUT_BYTES) throw new SourceError({ code: 'file_too_large' });
+  try {
+    return await file.readBytes();
+  } catch {
+    throw new SourceError({ code: 'file_unreadable' });
+  }
+}
+
+async function decodeDiagnostics(
+  parsed: ParsedJson,
+  fileName: string,
+  checkpoint: Checkpoint,
+): Promise<SourceResult> {
+  const result = await decodeDump(parsed, 'file', checkpoint);
+  if (result.records.length === 0) throw new SourceError({ code: 'file_no_nodes' });
+  return { ...result, issues: result.issues.map((issue) => ({ ...issue, fileName })) };
+}
+
+/** Reads files one at a time, to bound memory. A bad file costs only itself. */
+export async function readFiles(
+  files: readonly PickedFile[],
+  computeSha256: CryptoAccess['computeSha256'],
+  signal: AbortSignal,
+): Promise<FileContents> {
+  const checkpoint = createCheckpoint(signal);
+  const contents: FileContents = { diagnosticsFiles: [], rejections: [] };
+  for (const file of files) {
+    try {
+      const bytes = await readBytes(file);
+      const parsed = await parseJsonBytes(bytes, checkpoint);
+      const result = await decodeDiagnostics(parsed, file.name, checkpoint);
+      contents.diagnosticsFiles.push({ ...result, hash: await computeSha256(bytes) });
+    } catch (error) {
+      if (!(error instanceof SourceError)) throw error;
+      contents.rejections.push({ ...error.issue, fileName: file.name });
+    }
+  }
+  return contents;
+}

@@ -1,0 +1,95 @@
+import { createRecord, formatMatterNodeKey, type ObservedRecord } from '@/lib/model/record';
+import type { SourceResult } from '@/lib/model/source';
+import { findFirstValue } from '@/lib/util/collections';
+
+import {
+  buildRegistryFields,
+  type EntityStates,
+  listIdentifiers,
+  type RegistryRow,
+} from './registry';
+
+const DEVICE_IDENTIFIER = /^deviceid_([\da-f]{16})-([\da-f]{16})-(\d+|matternodedevice)$/;
+
+/** A record with the registry row whose entities show its availability. */
+export interface JoinedRecord {
+  record: ObservedRecord;
+  row: RegistryRow | null;
+}
+
+interface RegisteredNode {
+  nodeKey: string;
+  isBridged: boolean;
+  row: RegistryRow;
+  /** Nodes with equal serials collapse into one row, whose entities then describe none of them alone. */
+  sharesRow: boolean;
+  /** Of the nodes in one row, the most recently paired that is not bridged. */
+  isPrimary: boolean;
+}
+
+function listRegisteredNodes(row: RegistryRow): RegisteredNode[] {
+  const nodes = listIdentifiers(row, 'matter')
+    .sort()
+    .flatMap((identifier) => {
+      const [, fabricId, nodeId, suffix = ''] =
+        DEVICE_IDENTIFIER.exec(identifier.toLowerCase()) ?? [];
+      if (!fabricId || !nodeId) return [];
+      const endpoint = /^\d/.test(suffix) ? Number(suffix) : undefined;
+      return {
+        nodeKey: formatMatterNodeKey(fabricId, nodeId, endpoint),
+        isBridged: endpoint !== undefined,
+      };
+    });
+  const primary = nodes.findLast((node) => !node.isBridged) ?? nodes.at(-1);
+  return nodes.map((node) => ({
+    ...node,
+    row,
+    sharesRow: nodes.length > 1,
+    isPrimary: node === primary,
+  }));
+}
+
+function createRegistryOnlyRecord(
+  { nodeKey, isBridged, row }: RegisteredNode,
+  states: EntityStates,
+): JoinedRecord {
+  const record = createRecord('home_assistant', isBridged ? 'bridged' : 'node', nodeKey, {
+    ...buildRegistryFields(row, states),
+    incomplete: true,
+    rawKeys: {
+      serialNumber: isBridged ? null : row.device.serial_number,
+      matterNodeKeys: [nodeKey],
+    },
+  });
+  return { record, row };
+}
+
+/** Gives dumped nodes the owner's names and rooms. Without a full dump, the registry fills the gaps. */
+export function joinMatterRecords(
+  dump: SourceResult | null,
+  rows: readonly RegistryRow[],
+  states: EntityStates,
+): { joinedRecords: JoinedRecord[]; isFullListing: boolean } {
+  const unjoinedNodes = new Map(
+    rows.flatMap(listRegisteredNodes).map((node) => [node.nodeKey, node]),
+  );
+  const joinedRecords = (dump?.records ?? []).map((record): JoinedRecord => {
+    const node = findFirstValue(record.rawKeys.matterNodeKeys, (key) => unjoinedNodes.get(key));
+    if (!node) return { record, row: null };
+    unjoinedNodes.delete(node.nodeKey);
+    const userName = node.sharesRow && node.isBridged ? null : node.row.device.name_by_user;
+    return {
+      record: { ...record, userName, room: node.row.room },
+      row: node.sharesRow ? null : node.row,
+    };
+  });
+  if (dump?.listedKinds.includes('node')) return { joinedRecords, isFullListing: true };
+
+  const primaryNodes = [...unjoinedNodes.values()].filter((node) => node.isPrimary);
+  return {
+    joinedRecords: joinedRecords.concat(
+      primaryNodes.map((node) => createRegistryOnlyRecord(node, states)),
+    ),
+    isFullListing: dump === null && primaryNodes.length === unjoinedNodes.size,
+  };
+}
