@@ -1,0 +1,69 @@
+import { hasDoubtfulRssi, type SignalLevel } from '@/lib/analysis/topology/link-quality';
+import {
+  listCurrentDependentIds,
+  type WeakLink,
+  type WeakLinkGroup,
+} from '@/lib/analysis/topology/weak-links';
+import type { ScanReport } from '@/lib/model/scan';
+import type { LinkMetrics } from '@/lib/model/thread';
+
+import { formatDeviceNames, getDeviceName } from './device-names';
+import { formatPercent, formatRssi, joinDetails, NOT_MEASURED } from './format';
+
+export const SIGNAL_LABELS: Record<SignalLevel, string> = {
+  strong: 'Strong',
+  good: 'Good',
+  fair: 'Fair',
+  weak: 'Weak',
+  unknown: 'Unknown',
+};
+
+export const WEAK_LINK_GROUP_LABELS: Record<WeakLinkGroup, string> = {
+  harmful_in_use: 'Harmful and in use',
+  in_use: 'In use',
+  spare: 'Spare',
+  last_known: 'Last known',
+};
+
+export function describeRssi(metrics: Pick<LinkMetrics, 'avgRssi' | 'lastRssi'>): string {
+  const rssi = metrics.avgRssi ?? metrics.lastRssi;
+  return rssi === null ? NOT_MEASURED : formatRssi(rssi);
+}
+
+/** LQI and error rates, with both RSSI readings where the average is doubtful. */
+export function describeLinkMetrics(metrics: LinkMetrics): string {
+  const { lqi, lastRssi, frameErrorRate, messageErrorRate } = metrics;
+  return joinDetails([
+    lqi !== null && `LQI ${lqi}`,
+    frameErrorRate !== null && `${formatPercent(frameErrorRate)} frame errors`,
+    messageErrorRate !== null && `${formatPercent(messageErrorRate)} messages lost`,
+    lastRssi !== null &&
+      hasDoubtfulRssi(metrics) &&
+      `doubtful average, last reading ${formatRssi(lastRssi)}`,
+  ]);
+}
+
+export function describeWeakLinkSuggestion(
+  report: ScanReport,
+  { link, group, cause, fartherDeviceId }: WeakLink,
+): string {
+  const reporter = getDeviceName(report, link.fromDeviceId);
+  if (group === 'last_known') return `${reporter} is offline; this was its last reading.`;
+  if (cause === 'retries_only') return 'Retries only; nothing to do.';
+  if (cause === 'interference') {
+    return `The signal is fine but messages are lost, which suggests interference. Look for a Wi-Fi router or USB 3 gear close to ${reporter}.`;
+  }
+  if (fartherDeviceId === null) return 'No route uses this link, so there is nothing to do.';
+  const nearerId = fartherDeviceId === link.fromDeviceId ? link.toDeviceId : link.fromDeviceId;
+  return `Add a mains-powered Thread device between ${getDeviceName(report, fartherDeviceId)} and ${getDeviceName(report, nearerId)}, or move them closer.`;
+}
+
+/** Null for a link that is not in use. */
+export function describeLinkDependents(
+  report: ScanReport,
+  { fartherDeviceId }: WeakLink,
+): string | null {
+  if (fartherDeviceId === null) return null;
+  const deviceIds = [fartherDeviceId, ...listCurrentDependentIds(report, fartherDeviceId)];
+  return `${formatDeviceNames(report, deviceIds, 2)} ${deviceIds.length === 1 ? 'depends' : 'depend'} on it.`;
+}
