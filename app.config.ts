@@ -8,7 +8,7 @@ const BUILD_NUMBER = Number(process.env.HOPSIGHT_BUILD_NUMBER || 1);
 const GROUND_COLOR = '#050816';
 
 /** Private hosts of Home Assistant that `NSAllowsLocalNetworking` does not cover. */
-const PLAIN_HTTP_HOSTS = ['lan', 'home', 'home.arpa', 'internal', 'ts.net', '100.64.0.0/10'];
+const PLAIN_HTTP_HOSTS = ['lan', 'home', 'home.arpa', 'internal', 'localdomain', '100.64.0.0/10'];
 
 /** The project template and libraries declare these for features that the app does not use. */
 const UNUSED_ANDROID_PERMISSIONS = [
