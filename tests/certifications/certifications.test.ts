@@ -8,6 +8,7 @@ import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { downloadCertificationList } from '@/scripts/certification-list/download-list';
 import { readLedgerFile } from '@/scripts/certification-list/read-ledger-file';
+import { getSharedPath, SHARED_DIR } from '@/tests/support/shared-data';
 
 import { createRow, startLedgerServer } from './ledger-server';
 
@@ -105,9 +106,9 @@ describe('readLedgerFile', () => {
   });
 });
 
-describe.skipIf(!process.env.SHARED_DIR)('the ledger snapshot (needs SHARED_DIR)', () => {
+describe.skipIf(!SHARED_DIR)('the ledger snapshot (needs SHARED_DIR)', () => {
   it('gives the same 4,122 products by download and from the file', async () => {
-    const path = join(process.env.SHARED_DIR, 'data/certifications/ledger.json');
+    const path = getSharedPath('data/certifications/ledger.json');
     const { products } = JSON.parse(await readFile(path, 'utf8'));
     const certifiedModel = Object.entries(products).flatMap(([key, { certifiedVersions }]) => {
       const [vid, pid] = key.split(':').map(Number);

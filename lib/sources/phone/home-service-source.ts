@@ -28,7 +28,12 @@ export function createHomeServiceSource(
     channel: 'home',
     async fetchRecords(signal, options = {}) {
       const { knownRecords = [], selectedHomeId = null, skipSleepyDevices, onProgress } = options;
-      const { homeId, accessories } = await loadHome(bridge, selectedHomeId, timings, signal);
+      const { homeId, accessories } = await loadHome(
+        bridge,
+        selectedHomeId,
+        timings.reachabilityDelayMs,
+        signal,
+      );
       const knownRecordsById = indexBy(knownRecords, (record) => record.id);
       const bridgesByAccessoryId = indexBridgesByAccessoryId(accessories);
 

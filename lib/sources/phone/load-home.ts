@@ -2,7 +2,6 @@ import { SourceError } from '@/lib/model/source-issue';
 import { assertNotAborted, raceWithAbort, waitForDelay } from '@/lib/util/cancellation';
 
 import type { HomeBridge, RawAccessory } from './home-bridge';
-import type { ReadTimings } from './read-limits';
 
 export interface LoadedHome {
   homeId: string;
@@ -13,7 +12,7 @@ export interface LoadedHome {
 export async function loadHome(
   bridge: HomeBridge,
   selectedHomeId: string | null,
-  { reachabilityDelayMs }: ReadTimings,
+  reachabilityDelayMs: number,
   signal: AbortSignal,
 ): Promise<LoadedHome> {
   assertNotAborted(signal);

@@ -32,7 +32,7 @@ export function createMatterSource(
     channel: 'matter',
     async fetchRecords(signal, options = {}) {
       const { knownRecords = [], selectedHomeId = null, skipSleepyDevices, onProgress } = options;
-      const home = await loadHome(bridge, selectedHomeId, timings, signal);
+      const home = await loadHome(bridge, selectedHomeId, timings.reachabilityDelayMs, signal);
       const { homeId } = home;
 
       async function executePlan(plan: NodePlan): Promise<NodeResult> {

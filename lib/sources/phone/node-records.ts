@@ -1,7 +1,6 @@
 import { createRecord, type ObservedRecord } from '@/lib/model/record';
 import { CLUSTER } from '@/lib/sources/matter/attribute-ids';
 import { decodeNode } from '@/lib/sources/matter/decode-node';
-import { indexBy, listUnique } from '@/lib/util/collections';
 
 import type { NodePlan } from './plan-node-reads';
 import type { NodeReading } from './read-node';
@@ -51,13 +50,8 @@ export function buildNodeRecords(homeId: string, result: NodeResult): ObservedRe
   );
   const outcomes = [...reading.outcomesByClusterId.values()];
   if (outcomes.length > 0 && !outcomes.some(isFailedRead)) return records;
-
-  const knownRecords = [plan.knownRecord ?? [], plan.knownBridgedRecords].flat();
-  const knownRecordsById = indexBy(knownRecords, (record) => record.id);
-  return [...records, ...listUnreadBridgedRecords(result, records)].map((record) => {
-    // The keys on other fabrics come from the fabric table, which may be among the failed reads.
-    const knownKeys = knownRecordsById.get(record.id)?.rawKeys.matterNodeKeys ?? [];
-    const matterNodeKeys = listUnique([...record.rawKeys.matterNodeKeys, ...knownKeys]);
-    return { ...record, incomplete: true, rawKeys: { ...record.rawKeys, matterNodeKeys } };
-  });
+  return [...records, ...listUnreadBridgedRecords(result, records)].map((record) => ({
+    ...record,
+    incomplete: true,
+  }));
 }

@@ -4,6 +4,7 @@ import { createDiscoverySource } from '@/lib/sources/mdns/discovery-source';
 
 import { createHomeAccess } from './home-access';
 import type { HomeBridge } from './home-bridge';
+import { joinDiscoveryToHome } from './home-node-keys';
 import { createHomeServiceSource } from './home-service-source';
 import { createMatterSource } from './matter-source';
 import type { ReadTimings } from './read-limits';
@@ -20,7 +21,7 @@ export function createPhoneServices(
     phoneSources: [
       createHomeServiceSource(homeBridge, timings),
       createMatterSource(homeBridge, timings),
-      discoverySource,
+      joinDiscoveryToHome(discoverySource, homeBridge),
     ],
     homeAccess: createHomeAccess(homeBridge),
   };

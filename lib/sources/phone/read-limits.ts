@@ -28,8 +28,8 @@ export async function readWithTimeout<Reply>(
 ): Promise<Reply | null> {
   assertNotAborted(signal);
   try {
-    const reply = raceWithAbort(sendRead(), signal);
-    return await raceWithTimeout(reply, timeoutMs, () => new ReadTimeoutError());
+    const reply = raceWithTimeout(sendRead(), timeoutMs, () => new ReadTimeoutError());
+    return await raceWithAbort(reply, signal);
   } catch (error) {
     if (error instanceof ReadTimeoutError) return null;
     throw error;
