@@ -82,6 +82,8 @@ module.exports = defineConfig([
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },
+  // Playwright reads a fixture's dependencies from its destructuring pattern, even an empty one.
+  { files: ['tests/e2e/**'], rules: { 'no-empty-pattern': 'off' } },
   restrictImports(['index.ts', 'modules/**'], []),
   restrictImports(['app/**'], [NATIVE_IMPORTS]),
   restrictImports(['src/**'], [APP_IMPORTS, NATIVE_IMPORTS]),

@@ -2,7 +2,6 @@ import { groupBy, indexBy, memoizeByReference } from '@/lib/util/collections';
 
 import type { Device } from './device';
 import type { SourceRecord } from './match';
-import type { ScanReport } from './scan';
 import type { DeviceScore } from './score';
 import type { Link, Route } from './topology';
 

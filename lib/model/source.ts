@@ -34,6 +34,8 @@ export interface FetchOptions {
   selectedHomeId?: string | null;
   /** Send no read to a battery device. */
   skipSleepyDevices?: boolean;
+  /** Have a source that serves a cache read its devices' link tables again first, if it can. */
+  refreshLinkTables?: boolean;
   /** The period of availability history to read. */
   historyRange?: TimeRange;
   onProgress?: (progress: FetchProgress) => void;

@@ -1,6 +1,7 @@
 import type { HomeState } from '@/lib/analysis/home-state';
 import type { SourceChannel } from '@/lib/model/record';
 import type {
+  FetchOptions,
   FetchProgress,
   HomeSource,
   SourceOutcome,
@@ -14,10 +15,11 @@ import { assertNotAborted, raceWithAbort } from '@/lib/util/cancellation';
 import { dependsOnLocation, recognizesHome } from './at-home';
 import { createAnsweredOutcome, createUnansweredOutcome } from './source-outcome';
 
-export interface FetchRequest {
+export interface FetchRequest extends Pick<
+  FetchOptions,
+  'selectedHomeId' | 'skipSleepyDevices' | 'refreshLinkTables'
+> {
   sources: readonly HomeSource[];
-  selectedHomeId?: string | null;
-  skipSleepyDevices?: boolean;
   /** Asks whether the user is at home. Without it the answer is no, as for an automatic scan. */
   confirmAtHome?: () => Promise<boolean>;
   /** Whether the app has been in the background since the scan began. */
@@ -56,6 +58,7 @@ export async function fetchSources(
         knownRecords: previous?.report.sourceRecords,
         selectedHomeId: request.selectedHomeId,
         skipSleepyDevices: request.skipSleepyDevices,
+        refreshLinkTables: request.refreshLinkTables,
         historyRange: getHistoryRange(previous, now),
         onProgress: (progress) => request.onProgress?.(channel, progress),
       });

@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 import { z } from 'zod';
 
 import type { KeyValueStore } from '@/lib/model/services';
+import { CancelledError } from '@/lib/util/cancellation';
 
 import { StorageError } from './storage-error';
 import { KEY_PREFIX, readVersionedValue, writeText, writeVersionedValue } from './versioned-value';
@@ -44,6 +45,7 @@ export class DocumentStore<Schema extends object> {
   private readonly homePrefix: string;
   private readonly manifestKey: string;
   private cachedManifest: Manifest | null = null;
+  private isClosed = false;
 
   constructor(
     private readonly store: KeyValueStore,
@@ -102,8 +104,16 @@ export class DocumentStore<Schema extends object> {
     });
   }
 
+  /** Waits for pending commits and refuses later ones, so that deleted data stays deleted. */
+  close(): Promise<void> {
+    return this.enqueue(() => {
+      this.isClosed = true;
+    });
+  }
+
   commitTransaction({ write = {}, remove = [] }: Transaction<Schema>): Promise<void> {
     return this.enqueue(async () => {
+      if (this.isClosed) throw new CancelledError();
       const current = await this.loadManifest();
       const next: Manifest = {
         generation: current.generation + 1,

@@ -1,9 +1,9 @@
 import type { CertificationBasis } from '@/lib/model/certification';
 import type { Device, FabricSlots } from '@/lib/model/device';
 import type { BatteryStatus } from '@/lib/model/record';
-import type { ScoreEvidence } from '@/lib/model/score';
+import type { Availability, ScoreEvidence } from '@/lib/model/score';
 
-import { formatCount, formatTimes } from './format';
+import { formatCount, formatDuration, formatTimes } from './format';
 import { ROLE_LABELS, TRANSPORT_LABELS } from './labels';
 
 export function describeRole(device: Device): string {
@@ -61,6 +61,16 @@ export function describeStabilityEvidence(evidence: ScoreEvidence): string[] {
 export function describeReachabilityEvidence({ observations }: ScoreEvidence): string {
   if (observations.length === 0) return 'No scan has tested whether it answers';
   return `Reachable in ${observations.filter(Boolean).length} of ${formatCount(observations.length, 'scan')}`;
+}
+
+export function describeAvailability({ start, end, outages }: Availability): string {
+  const period = `in the ${formatDuration(end - start)} that Home Assistant recorded, its own restarts aside.`;
+  if (outages.length === 0) return `Never offline ${period}`;
+  const offlineMs = outages.reduce(
+    (total, outage) => total + (outage.end ?? end) - Math.max(outage.start, start),
+    0,
+  );
+  return `Offline ${formatTimes(outages.length)}, for ${formatDuration(offlineMs)} in all, ${period}`;
 }
 
 export function describeCertificationEvidence(

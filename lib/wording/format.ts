@@ -27,6 +27,15 @@ export function formatPercent(rate: number): string {
   return `${Math.round(rate * 100)}%`;
 }
 
+export function formatHex(value: number, digitCount: number): string {
+  return `0x${value.toString(16).toUpperCase().padStart(digitCount, '0')}`;
+}
+
+/** "3 hours". */
+export function formatDuration(durationMs: number): string {
+  return formatDistanceStrict(0, durationMs);
+}
+
 export function formatRssi(rssi: number): string {
   return `${String(rssi).replace('-', '−')} dBm`;
 }

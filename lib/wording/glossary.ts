@@ -1,3 +1,5 @@
+import type { FindingKind } from '@/lib/model/finding';
+
 export const GLOSSARY = {
   borderRouter: {
     term: 'Border router',
@@ -67,3 +69,16 @@ export const GLOSSARY = {
 } as const;
 
 export type GlossaryKey = keyof typeof GLOSSARY;
+
+/** The terms that each kind of finding uses. */
+export const FINDING_TERMS: Partial<Record<FindingKind, GlossaryKey[]>> = {
+  border_router_down: ['borderRouter'],
+  thread_unreachable: ['borderRouter'],
+  split_network: ['partition', 'router'],
+  router_down: ['router'],
+  dropping_together: ['router'],
+  interference: ['frameErrors'],
+  weak_link_in_use: ['rssi', 'lqi'],
+  fabric_table_full: ['fabric'],
+  single_point_of_failure: ['borderRouter', 'router'],
+};

@@ -4,6 +4,8 @@ import type { SubGradeKey } from '@/lib/model/grade';
 import type { BootReason, SourceChannel, Transport } from '@/lib/model/record';
 import type { ThreadRole } from '@/lib/model/thread';
 
+import { formatHex } from './format';
+
 export const TRANSPORT_LABELS: Record<Transport, string> = {
   thread: 'Thread',
   wifi: 'Wi-Fi',
@@ -73,8 +75,5 @@ const ECOSYSTEM_NAMES = new Map<number | null, string>([
 
 /** The ecosystem that owns a fabric, from the fabric's vendor id. */
 export function getEcosystemName(vendorId: number | null): string {
-  return (
-    ECOSYSTEM_NAMES.get(vendorId) ??
-    `Vendor 0x${vendorId?.toString(16).toUpperCase().padStart(4, '0')}`
-  );
+  return ECOSYSTEM_NAMES.get(vendorId) ?? `Vendor ${formatHex(vendorId ?? 0, 4)}`;
 }

@@ -4,10 +4,13 @@ import {
   type WeakLink,
   type WeakLinkGroup,
 } from '@/lib/analysis/topology/weak-links';
+import { buildProtocolPath, type HopMedium } from '@/lib/analysis/topology/protocol-path';
+import { indexDevices } from '@/lib/model/report-index';
 import type { ScanReport } from '@/lib/model/scan';
 import type { LinkMetrics } from '@/lib/model/thread';
 
 import { formatDeviceNames, getDeviceName } from './device-names';
+import { describeReachability } from './devices';
 import { formatPercent, formatRssi, joinDetails, NOT_MEASURED } from './format';
 
 export const SIGNAL_LABELS: Record<SignalLevel, string> = {
@@ -23,6 +26,15 @@ export const WEAK_LINK_GROUP_LABELS: Record<WeakLinkGroup, string> = {
   in_use: 'In use',
   spare: 'Spare',
   last_known: 'Last known',
+};
+
+export const HOP_MEDIUM_LABELS: Record<HopMedium, string> = {
+  thread: 'Thread, signal not measured',
+  bridge: 'Bridged',
+  wifi: 'Wi-Fi',
+  ethernet: 'Ethernet',
+  backbone: 'Wi-Fi or Ethernet',
+  unknown: 'The rest of the path is not known',
 };
 
 export function describeRssi(metrics: Pick<LinkMetrics, 'avgRssi' | 'lastRssi'>): string {
@@ -58,12 +70,19 @@ export function describeWeakLinkSuggestion(
   return `Add a mains-powered Thread device between ${getDeviceName(report, fartherDeviceId)} and ${getDeviceName(report, nearerId)}, or move them closer.`;
 }
 
-/** Null for a link that is not in use. */
-export function describeLinkDependents(
-  report: ScanReport,
-  { fartherDeviceId }: WeakLink,
-): string | null {
-  if (fartherDeviceId === null) return null;
+/** "Hall Sensor: online, through Hall Plug at −71 dBm." */
+export function describeConnection(report: ScanReport, deviceId: string): string {
+  const device = indexDevices(report.devices).get(deviceId);
+  if (!device) return `${getDeviceName(report, deviceId)}: no longer in the home.`;
+  const status = `${device.displayName}: ${describeReachability(device).toLowerCase()}`;
+  const [firstHop, secondHop] = buildProtocolPath(report, device);
+  if (device.reachable === false || !secondHop) return `${status}.`;
+  const signal = firstHop?.signal?.avgRssi ? ` at ${describeRssi(firstHop.signal)}` : '';
+  return `${status}, through ${secondHop.device.displayName}${signal}.`;
+}
+
+export function describeLinkDependents(report: ScanReport, { fartherDeviceId }: WeakLink): string {
+  if (fartherDeviceId === null) return 'No device depends on it.';
   const deviceIds = [fartherDeviceId, ...listCurrentDependentIds(report, fartherDeviceId)];
   return `${formatDeviceNames(report, deviceIds, 2)} ${deviceIds.length === 1 ? 'depends' : 'depend'} on it.`;
 }

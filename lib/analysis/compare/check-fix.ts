@@ -7,7 +7,7 @@ import { groupRecordsByDevice, indexDevices } from '@/lib/model/report-index';
 import type { ScanReport } from '@/lib/model/scan';
 
 import { listConcernedIds } from '../findings/dismissals';
-import { compareRoutes, compareScans, type RouteChange } from './compare-scans';
+import { compareScans } from './compare-scans';
 
 export type FixVerdict = 'fixed' | 'better' | 'same' | 'worse' | 'not_refreshed';
 
@@ -16,7 +16,6 @@ export interface FixCheck {
   /** The same finding in the new scan, or the one that took its place. */
   findingAfter: Finding | null;
   changes: Change[];
-  routeChanges: RouteChange[];
 }
 
 /** Kinds that rest on attributes, which a controller caches. Reachability is always current. */
@@ -144,8 +143,5 @@ export function checkFix(finding: Finding, before: ScanReport, after: ScanReport
     verdict: decideVerdict(finding, findingAfter, before, after),
     findingAfter,
     changes: compareScans(before, after).filter((change) => concernedIds.has(change.deviceId)),
-    routeChanges: compareRoutes(before.routes, after.routes).filter((change) =>
-      concernedIds.has(change.deviceId),
-    ),
   };
 }

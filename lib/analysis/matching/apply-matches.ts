@@ -6,7 +6,7 @@ import type { RecordMatch } from './match-by-keys';
 import { listDecidedRecordIds } from './match-decisions';
 import type { MatchedRecord } from './name-candidates';
 
-const CONFIDENCE_BY_REASON: Record<UnmatchedReason, number> = {
+export const CONFIDENCE_BY_REASON: Record<UnmatchedReason, number> = {
   name_and_model: THRESHOLDS.nameAndModelConfidence,
   name_only: THRESHOLDS.nameOnlyConfidence,
   shared_key: 0,

@@ -35,6 +35,13 @@ export function hasDoubtfulRssi({
   );
 }
 
+const LOWEST_RSSI = -128;
+
+/** Orders strongest first, and unmeasured last. */
+export function compareSignalStrength(first: LinkMetrics, second: LinkMetrics): number {
+  return (second.avgRssi ?? LOWEST_RSSI) - (first.avgRssi ?? LOWEST_RSSI);
+}
+
 export type SignalLevel = 'strong' | 'good' | 'fair' | 'weak' | 'unknown';
 
 const STRONG_RSSI = -65;

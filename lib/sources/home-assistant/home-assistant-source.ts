@@ -8,7 +8,6 @@ export function createHomeAssistantSource(config: ClientConfig): HomeSource {
   return {
     channel: 'home_assistant',
     requiresHomeNetwork: isPlainHttp(config.url),
-    fetchRecords: (signal, options) =>
-      readInstance(config, signal, { historyRange: options?.historyRange }),
+    fetchRecords: (signal, options) => readInstance(config, signal, options),
   };
 }

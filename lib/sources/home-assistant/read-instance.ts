@@ -1,7 +1,6 @@
 import type { RecordKind } from '@/lib/model/record';
-import type { SourceResult } from '@/lib/model/source';
+import type { FetchOptions, SourceResult } from '@/lib/model/source';
 import { getSourceIssue, SourceError, type SourceIssue } from '@/lib/model/source-issue';
-import type { TimeRange } from '@/lib/model/time';
 
 import { fetchAvailabilityHistory } from './availability-history';
 import { fetchBorderRouters } from './border-routers';
@@ -9,6 +8,7 @@ import type { ClientConfig } from './client-config';
 import { downloadDiagnostics, downloadStates, verifyToken } from './downloads';
 import { buildHomeKitRecords } from './homekit-records';
 import { joinMatterRecords } from './matter-records';
+import { sendRefreshCommand } from './refresh-link-tables';
 import { type EntityStates, fetchRegistryRows } from './registry';
 import { configEntriesSchema, currentUserSchema } from './reply-schemas';
 import { CommandError, SocketClient } from './socket-client';
@@ -25,8 +25,7 @@ export const READ_STEPS = [
 ] as const;
 export type ReadStep = (typeof READ_STEPS)[number];
 
-export interface ReadOptions {
-  historyRange?: TimeRange;
+export interface ReadOptions extends Pick<FetchOptions, 'historyRange' | 'refreshLinkTables'> {
   /** Called as each step ends, with null on success. */
   onStep?: (step: ReadStep, issue: SourceIssue | null) => void;
 }
@@ -101,6 +100,8 @@ async function runSteps(
         fetchBorderRouters(socket, config.discoveryDurationMs).catch(rethrowAsDiscoveryFailure),
       )
     : null;
+  // Older servers cannot refresh, and then the scan reads their cache as usual.
+  if (isAdmin && options.refreshLinkTables) await sendRefreshCommand(socket).catch(() => undefined);
   const rows = await steps.runRequired('registry', fetchRegistryRows(socket));
   const states = (await steps.runOptional('states', downloadStates(config, signal))) ?? NO_STATES;
   const entryId = await steps.runOptional('matter', findMatterEntryId(socket));

@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Device } from '@/lib/model/device';
+import { indexScores } from '@/lib/model/report-index';
+import type { ScanReport } from '@/lib/model/scan';
+import { describeReachability, describeRole } from '@/lib/wording/devices';
+import { joinDetails } from '@/lib/wording/format';
+import { colors } from '@/src/design-system/colors';
+import { layout } from '@/src/design-system/layout';
+import { radius } from '@/src/design-system/radius';
+import { spacing } from '@/src/design-system/spacing';
+import { useAppNavigation } from '@/src/navigation/routes';
+
+import { AppText } from '../ui/AppText';
+import { Dot } from '../ui/Pill';
+import { Touchable } from '../ui/Touchable';
+import { getReachabilityColor } from './device-appearance';
+import { GradeBadge } from './GradeBadge';
+
+interface DeviceRowProps {
+  report: ScanReport;
+  device: Device;
+  /** Replaces the role and room. */
+  detail?: string;
+  /** For a row that is not inside a card. */
+  outlined?: boolean;
+  /** Opens Device Detail by default. */
+  onPress?: () => void;
+}
+
+export function DeviceRow({
+  report,
+  device,
+  detail,
+  outlined,
+  onPress,
+}: DeviceRowProps): ReactNode {
+  const navigation = useAppNavigation();
+  const score = indexScores(report.deviceScores).get(device.id);
+  const isStale = device.reachable !== null && !device.observed;
+  const subtitle =
+    detail ??
+    joinDetails([describeRole(device), device.room, device.muted && 'Muted', isStale && 'Stale']);
+  const spokenScore = score?.grade ? `score ${score.score}, grade ${score.grade}` : 'no score';
+  return (
+    <Touchable
+      testID="device-row"
+      aria-label={`${device.displayName}, ${describeReachability(device)}, ${subtitle}, ${spokenScore}`}
+      onPress={onPress ?? (() => navigation.push('DeviceDetail', { deviceId: device.id }))}
+      style={[layout.row, outlined && styles.outlined]}
+    >
+      <Dot color={getReachabilityColor(device)} />
+      <View style={layout.fill}>
+        <AppText variant="strong">{device.displayName}</AppText>
+        <AppText variant="detail">
+          {device.reachable === false && (
+            <AppText variant="label" color={colors.trouble}>
+              Offline ·{' '}
+            </AppText>
+          )}
+          {subtitle}
+        </AppText>
+      </View>
+      <View style={styles.score}>
+        <GradeBadge grade={score?.grade} size={30} />
+        {score?.grade && <AppText variant="caption">{score.score}</AppText>}
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  outlined: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    backgroundColor: colors.card,
+    borderColor: colors.divider,
+    borderRadius: radius.md,
+    borderWidth: 1,
+  },
+  score: { alignItems: 'center', gap: 2 },
+});
