@@ -1,0 +1,54 @@
+import Feather from '@expo/vector-icons/Feather';
+import { useFonts } from 'expo-font';
+import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactNode, useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import type { Services } from '@/lib/model/services';
+import { DialogHost } from '@/src/components/ui/DialogHost';
+import { colors } from '@/src/design-system/colors';
+import { FONT_ASSETS } from '@/src/design-system/typography';
+import { useHomeStore } from '@/src/store/home-store';
+import { ServicesContext } from '@/src/store/services-context';
+
+import { RootNavigator } from './navigation/RootNavigator';
+import { StorageErrorScreen } from './screens/StorageErrorScreen';
+
+void preventAutoHideAsync();
+
+function AppContent(): ReactNode {
+  const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...Feather.font });
+  const openHome = useHomeStore((state) => state.openHome);
+  const isHomeOpen = useHomeStore((state) => state.runner !== null);
+  const hasOpenError = useHomeStore((state) => state.openError !== null);
+  const isReady = (areFontsLoaded || fontError !== null) && (isHomeOpen || hasOpenError);
+
+  useEffect(() => void openHome(), [openHome]);
+  useEffect(() => {
+    if (isReady) hideSplashScreen();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  return isHomeOpen ? <RootNavigator /> : <StorageErrorScreen />;
+}
+
+export function App({ services }: { services: Services }): ReactNode {
+  return (
+    <ServicesContext value={services}>
+      <GestureHandlerRootView style={styles.root}>
+        <SafeAreaProvider>
+          <StatusBar style="light" />
+          <AppContent />
+          <DialogHost />
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </ServicesContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: colors.ground },
+});

@@ -1,0 +1,3 @@
+export function DigestScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SnapshotComparisonScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WhatIfScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function WhatChangedCard(_props: { report: unknown }): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DeviceTrendCard(_props: { deviceId: string }): null {
+  return null;
+}

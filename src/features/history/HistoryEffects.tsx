@@ -1,0 +1,3 @@
+export function HistoryEffects(): null {
+  return null;
+}

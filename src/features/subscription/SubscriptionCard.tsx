@@ -1,0 +1,3 @@
+export function SubscriptionCard(): null {
+  return null;
+}

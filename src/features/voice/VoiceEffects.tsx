@@ -1,0 +1,3 @@
+export function VoiceEffects(): null {
+  return null;
+}
