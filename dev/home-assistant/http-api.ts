@@ -72,8 +72,8 @@ export async function handleHttpRequest(
   if (request.method === 'OPTIONS') {
     response.writeHead(204).end();
   } else if (request.method === 'POST' && request.url === CONTROL_PATH) {
-    const { scenario, mode } = (await json(request)) as { scenario?: Scenario; mode: ServerMode };
-    if (scenario) state.data = buildInstanceData(buildScenarioHome(scenario));
+    const { scenario, mode } = (await json(request)) as { scenario: Scenario; mode: ServerMode };
+    if (state.followsPreview) state.data = buildInstanceData(buildScenarioHome(scenario));
     state.mode = mode;
     response.writeHead(204).end();
   } else {

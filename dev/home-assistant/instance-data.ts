@@ -18,6 +18,8 @@ export interface InstanceData {
 export interface ServerState {
   data: InstanceData;
   mode: ServerMode;
+  /** Serve whichever simulated home the preview's controls select. */
+  followsPreview: boolean;
   /** The time from which history rows count their `hoursAgo`. */
   historyOrigin: number;
   redirectTarget: string;

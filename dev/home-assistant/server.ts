@@ -20,6 +20,7 @@ export async function startStandInServer(data: InstanceData, port = 0): Promise<
   const state: ServerState = {
     data,
     mode: 'admin',
+    followsPreview: false,
     historyOrigin: Date.now(),
     redirectTarget: '/moved',
     requestedPaths: [],

@@ -202,6 +202,8 @@ export function injectFault(
     (device) => device.online && FAULTS[kind].isCandidate(device) && isSeparate(device),
   );
   if (candidates.length === 0) return null;
-  const device = home.random.pickItem(candidates);
+  // Drawing from all devices keeps the choice the same when other faults change the candidates.
+  let device = home.random.pickItem(home.devices);
+  while (!candidates.includes(device)) device = home.random.pickItem(home.devices);
   return { kind, culprits: FAULTS[kind].apply(home, device) ?? [device] };
 }

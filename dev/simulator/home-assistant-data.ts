@@ -11,7 +11,7 @@ import type { SimulatedHome, SimulatedOutage } from './types';
 export const MATTER_ENTRY_ID = 'matter_entry';
 
 /** Home Assistant restarted twice this week, which made every entity unavailable briefly. */
-const RESTARTS: SimulatedOutage[] = [
+export const RESTARTS: SimulatedOutage[] = [
   { hoursAgo: 143, durationHours: 0.03 },
   { hoursAgo: 52, durationHours: 0.02 },
 ];
@@ -28,8 +28,8 @@ export interface HomeAssistantReplies extends Record<string, unknown> {
   'history/history_during_period': Record<string, RelativeHistoryRow[]>;
 }
 
-/** The text of Home Assistant's diagnostics download for its Matter integration. */
-export function buildDiagnosticsText(home: SimulatedHome): string {
+/** Home Assistant's diagnostics download for its Matter integration, as a lossless parse gives it. */
+export function buildDiagnosticsDump(home: SimulatedHome): object {
   const info = {
     fabric_id: home.homeAssistantFabric.fabricId,
     compressed_fabric_id: BigInt(`0x${home.homeAssistantFabric.compressedId}`),
@@ -42,11 +42,15 @@ export function buildDiagnosticsText(home: SimulatedHome): string {
     is_bridge: device.role === 'bridge',
     attributes: buildNodeAttributes(home, device, 'home_assistant'),
   }));
-  return JSONStringify({
+  return {
     home_assistant: { version: '2026.11.0' },
     integration_manifest: { domain: 'matter' },
     data: { server: { info, nodes, events: [] } },
-  });
+  };
+}
+
+export function buildDiagnosticsText(home: SimulatedHome): string {
+  return JSONStringify(buildDiagnosticsDump(home));
 }
 
 function getRegistryId(device: PairedDevice): string {

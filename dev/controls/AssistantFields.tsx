@@ -1,0 +1,3 @@
+export function AssistantFields(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SubscriptionFields(_props: { services: unknown }): null {
+  return null;
+}
