@@ -55,10 +55,13 @@ function completeFromStored(record: ObservedRecord, stored: SourceRecord): Obser
         ...record.rawKeys.matterNodeKeys,
       ]),
     },
-    thread:
-      record.thread && stored.thread
-        ? fillNullFields(record.thread, stored.thread)
-        : (record.thread ?? stored.thread),
+    thread: stored.thread
+      ? {
+          ...fillNullFields(record.thread ?? stored.thread, stored.thread),
+          // An old id beside other devices' current ones would look like a split.
+          partitionId: record.thread?.partitionId ?? null,
+        }
+      : record.thread,
   };
 }
 

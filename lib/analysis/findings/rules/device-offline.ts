@@ -40,13 +40,24 @@ function isBehindDeadBridge({ sourceRecords }: FindingContext, device: Device): 
   );
 }
 
+/** A device that was never reached gives no key to match on, so two sources can list it twice. */
+function hasReportedNamesake(context: FindingContext, device: Device): boolean {
+  const { sourceRecords, explainedOutageIds } = context;
+  return (
+    device.unmatched &&
+    (groupRecordsByDevice(sourceRecords).get(device.id) ?? [])
+      .filter((record) => record.unmatchedReason === 'name_and_model')
+      .flatMap((record) => record.candidateRecordIds)
+      .some((id) => explainedOutageIds.has(indexRecords(sourceRecords).get(id)?.deviceId ?? ''))
+  );
+}
+
 export const findDeviceOffline: FindingRule = (context) =>
-  listUnexplainedOutages(context)
-    .filter((device) => !isBehindDeadBridge(context, device))
-    .map((device) =>
-      createFinding('device_offline', 'problem', {
-        culpritDeviceIds: [device.id],
-        affectedDeviceIds: explainOutages(context, [device.id]).slice(1),
-        evidence: listEvidence(context, device),
-      }),
-    );
+  listUnexplainedOutages(context).flatMap((device) => {
+    if (isBehindDeadBridge(context, device) || hasReportedNamesake(context, device)) return [];
+    return createFinding('device_offline', 'problem', {
+      culpritDeviceIds: [device.id],
+      affectedDeviceIds: explainOutages(context, [device.id]).slice(1),
+      evidence: listEvidence(context, device),
+    });
+  });
