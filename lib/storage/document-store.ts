@@ -36,12 +36,20 @@ export interface Transaction<Schema> {
   remove?: (keyof Schema & string)[];
 }
 
+export interface DocumentReader<Schema> {
+  /** The names that start with `prefix`, in the order in which they were first written. */
+  listNames: <Prefix extends string>(prefix: Prefix) => Promise<`${Prefix}${string}`[]>;
+  /** Resolves to null when there is no such document. */
+  readDocument: <Name extends keyof Schema & string>(name: Name) => Promise<Schema[Name] | null>;
+}
+
 /**
  * JSON documents of one home, typed by `Schema`. A commit writes new keys and then switches one
  * manifest to them, so it takes effect whole or not at all.
  */
-export class DocumentStore<Schema extends object> {
+export class DocumentStore<Schema extends object> implements DocumentReader<Schema> {
   private readonly enqueue = pLimit(1);
+  private readonly commitListeners = new Set<() => void>();
   private readonly homePrefix: string;
   private readonly manifestKey: string;
   private cachedManifest: Manifest | null = null;
@@ -80,18 +88,15 @@ export class DocumentStore<Schema extends object> {
     if (orphans.length > 0) await this.store.removeItems(orphans);
   }
 
-  /** The names that start with `prefix`, in the order in which they were first written. */
-  listNames<Prefix extends string>(prefix: Prefix): Promise<`${Prefix}${string}`[]> {
-    return this.enqueue(async () => {
+  /** Reads without queueing, for use by the task that holds the queue. */
+  private readonly reader: DocumentReader<Schema> = {
+    listNames: async <Prefix extends string>(prefix: Prefix) => {
       const { documents } = await this.loadManifest();
       return Object.keys(documents).filter((name): name is `${Prefix}${string}` =>
         name.startsWith(prefix),
       );
-    });
-  }
-
-  readDocument<Name extends keyof Schema & string>(name: Name): Promise<Schema[Name] | null> {
-    return this.enqueue(async () => {
+    },
+    readDocument: async <Name extends keyof Schema & string>(name: Name) => {
       const keys = this.listChunkKeys(await this.loadManifest(), name);
       if (keys.length === 0) return null;
       try {
@@ -101,7 +106,40 @@ export class DocumentStore<Schema extends object> {
       } catch (error) {
         throw new StorageError('unreadable', name, error);
       }
-    });
+    },
+  };
+
+  private async applyTransaction({ write = {}, remove = [] }: Transaction<Schema>): Promise<void> {
+    const current = await this.loadManifest();
+    const next: Manifest = {
+      generation: current.generation + 1,
+      documents: { ...current.documents },
+    };
+    for (const name of remove) delete next.documents[name];
+    // If the manifest write fails, only the store knows whether it took effect.
+    this.cachedManifest = null;
+    try {
+      for (const [name, value] of Object.entries(write)) {
+        const chunks = splitIntoChunks(JSON.stringify(value));
+        next.documents[name] = [next.generation, chunks.length];
+        for (const [index, key] of this.listChunkKeys(next, name).entries()) {
+          await writeText(this.store, key, chunks[index] ?? '');
+        }
+      }
+      await writeVersionedValue(this.store, this.manifestKey, next);
+      this.cachedManifest = next;
+    } finally {
+      // Orphans are harmless, and the next commit tries again.
+      await this.removeOrphans().catch(() => undefined);
+    }
+  }
+
+  listNames<Prefix extends string>(prefix: Prefix): Promise<`${Prefix}${string}`[]> {
+    return this.enqueue(() => this.reader.listNames(prefix));
+  }
+
+  readDocument<Name extends keyof Schema & string>(name: Name): Promise<Schema[Name] | null> {
+    return this.enqueue(() => this.reader.readDocument(name));
   }
 
   /** Waits for pending commits and refuses later ones, so that deleted data stays deleted. */
@@ -111,31 +149,31 @@ export class DocumentStore<Schema extends object> {
     });
   }
 
-  commitTransaction({ write = {}, remove = [] }: Transaction<Schema>): Promise<void> {
+  /**
+   * Commits what `buildTransaction` returns, or nothing for null. No other commit runs between its
+   * reads and this one. It must read through `reader`, since the store's own methods would wait for it.
+   */
+  runTransaction(
+    buildTransaction: (reader: DocumentReader<Schema>) => Promise<Transaction<Schema> | null>,
+  ): Promise<void> {
     return this.enqueue(async () => {
       if (this.isClosed) throw new CancelledError();
-      const current = await this.loadManifest();
-      const next: Manifest = {
-        generation: current.generation + 1,
-        documents: { ...current.documents },
-      };
-      for (const name of remove) delete next.documents[name];
-      // If the manifest write fails, only the store knows whether it took effect.
-      this.cachedManifest = null;
-      try {
-        for (const [name, value] of Object.entries(write)) {
-          const chunks = splitIntoChunks(JSON.stringify(value));
-          next.documents[name] = [next.generation, chunks.length];
-          for (const [index, key] of this.listChunkKeys(next, name).entries()) {
-            await writeText(this.store, key, chunks[index] ?? '');
-          }
-        }
-        await writeVersionedValue(this.store, this.manifestKey, next);
-        this.cachedManifest = next;
-      } finally {
-        // Orphans are harmless, and the next commit tries again.
-        await this.removeOrphans().catch(() => undefined);
-      }
+      const transaction = await buildTransaction(this.reader);
+      if (!transaction) return;
+      await this.applyTransaction(transaction);
+      this.commitListeners.forEach((listener) => listener());
     });
+  }
+
+  commitTransaction(transaction: Transaction<Schema>): Promise<void> {
+    return this.runTransaction(() => Promise.resolve(transaction));
+  }
+
+  /** Returns the unsubscribe function. */
+  subscribeToCommits(listener: () => void): () => void {
+    this.commitListeners.add(listener);
+    return () => {
+      this.commitListeners.delete(listener);
+    };
   }
 }
