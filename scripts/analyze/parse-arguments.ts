@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
+import type { ExportFormat } from '@/lib/export/create-export-file';
 import {
   type Credentials,
   parseAddress,
@@ -8,7 +9,11 @@ import {
 } from '@/lib/sources/home-assistant/credentials';
 import { ADDRESS_PROBLEM_TEXTS, TOKEN_PROBLEM_TEXTS } from '@/lib/wording/home-assistant';
 
-const FORMATS = ['json', 'csv', 'md'] as const;
+const FORMATS_BY_ARGUMENT = new Map<string, ExportFormat>([
+  ['json', 'json'],
+  ['csv', 'devices_csv'],
+  ['md', 'markdown'],
+]);
 
 const USAGE =
   'Usage: analyze (FILE... | --url URL) [--format json|csv|md] [--anonymize] [--store DIR] [--certifications FILE]';
@@ -16,7 +21,7 @@ const USAGE =
 export interface AnalyzeOptions {
   filePaths: string[];
   credentials: Credentials | null;
-  format: (typeof FORMATS)[number];
+  format: ExportFormat;
   anonymize: boolean;
   storeDirectory: string | null;
   ledgerPath: string | null;
@@ -43,7 +48,7 @@ export function parseArguments(args: string[], environment: NodeJS.ProcessEnv): 
       certifications: { type: 'string' },
     },
   });
-  const format = FORMATS.find((candidate) => candidate === values.format);
+  const format = FORMATS_BY_ARGUMENT.get(values.format);
   if (!format) throw new Error(`Unknown --format "${values.format}". ${USAGE}`);
   const hasFiles = positionals.length > 0;
   if (hasFiles === (values.url !== undefined))

@@ -5,7 +5,7 @@ import type { ScanReport } from '@/lib/model/scan';
 import type { CryptoAccess } from '@/lib/model/services';
 import { UNKNOWN_NETWORK_ID } from '@/lib/model/topology';
 
-const HASH_KEY_BYTE_LENGTH = 32;
+export const HASH_KEY_BYTE_LENGTH = 32;
 const DIGEST_BYTE_LENGTH = 16;
 /** A counter, unlike an unidentified node's id, which embeds its address. */
 const ASSIGNED_DEVICE_ID = /^d\d+$/;
