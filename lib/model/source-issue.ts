@@ -10,6 +10,12 @@ export const SOURCE_ISSUE_CODES = [
   'file_unreadable',
   'nodes_malformed',
   'addresses_rounded',
+  // Hopsight's own JSON export.
+  'export_newer_version',
+  'export_damaged',
+  'export_duplicate_id',
+  'export_dangling_id',
+  'export_with_other_files',
   // Home Assistant.
   'local_only',
   'token_missing',
@@ -47,6 +53,8 @@ export interface SourceIssue {
   statusCode?: number;
   count?: number;
   fileName?: string;
+  /** Where an export is invalid, such as `devices.3.transport`. */
+  fieldPath?: string;
 }
 
 /** Thrown when a source can give nothing. */

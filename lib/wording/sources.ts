@@ -25,6 +25,7 @@ interface IssueParts {
   file: string;
   count: number;
   statusCode: number | undefined;
+  fieldPath: string | undefined;
 }
 
 const STATUS_HINTS = new Map<number | undefined, string>([
@@ -33,11 +34,15 @@ const STATUS_HINTS = new Map<number | undefined, string>([
   [503, ' It may be restarting.'],
 ]);
 
+function describeDamagedExport(file: string, cause: string): string {
+  return `${file} is a damaged Hopsight export: ${cause}. Ask the sender to export it again.`;
+}
+
 const ISSUE_TEXTS: Record<SourceIssueCode, string | ((parts: IssueParts) => string)> = {
   file_empty: ({ file }) => `${file} is empty.`,
   file_truncated: ({ file }) => `${file} is cut off before its end. Download it again.`,
   file_not_json: ({ file }) =>
-    `${file} is not valid JSON in UTF-8. Use the file just as Home Assistant saved it.`,
+    `${file} is not valid JSON in UTF-8. Use the file just as Home Assistant saved it, or a Hopsight export in JSON.`,
   file_foreign: ({ file }) =>
     `${file} is not a Matter diagnostics file. Download one from Home Assistant's Matter integration.`,
   file_no_nodes: ({ file }) => `${file} holds no readable Matter device.`,
@@ -49,6 +54,16 @@ const ISSUE_TEXTS: Record<SourceIssueCode, string | ((parts: IssueParts) => stri
     `${formatCount(count, 'malformed device was', 'malformed devices were')} skipped.`,
   addresses_rounded: ({ file }) =>
     `${file} has addresses rounded by another tool, so its links were joined by their nearest match.`,
+  export_newer_version: ({ file }) =>
+    `${file} was exported by a newer version of Hopsight. Update the app to open it.`,
+  export_damaged: ({ file, fieldPath }) =>
+    describeDamagedExport(file, `“${fieldPath}” is missing or invalid`),
+  export_duplicate_id: ({ file, fieldPath }) =>
+    describeDamagedExport(file, `“${fieldPath}” lists the same entry twice`),
+  export_dangling_id: ({ file, fieldPath }) =>
+    describeDamagedExport(file, `“${fieldPath}” refers to something that is not in the file`),
+  export_with_other_files: ({ file }) =>
+    `${file} was skipped: a Hopsight export cannot be combined with other files. Open it on its own.`,
   local_only: 'Local-only mode is on, so Home Assistant was not contacted.',
   token_missing: 'No token is stored for this address. Enter it again in Settings.',
   token_rejected: 'Token rejected. Create a new long-lived token in your Home Assistant profile.',
@@ -97,11 +112,12 @@ export function describeSourceIssue({
   fileName,
   count = 0,
   statusCode,
+  fieldPath,
 }: SourceIssue): string {
   const text = ISSUE_TEXTS[code];
   return typeof text === 'string'
     ? text
-    : text({ file: fileName ? `“${fileName}”` : 'The file', count, statusCode });
+    : text({ file: fileName ? `“${fileName}”` : 'The file', count, statusCode, fieldPath });
 }
 
 export function describeSourceIssues(statuses: readonly SourceStatus[]): string[] {

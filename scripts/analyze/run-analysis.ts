@@ -32,11 +32,9 @@ async function runScan(
     return runner.runScan({ sources: [createHomeAssistantSource(config)] }, signal);
   }
   const files = await Promise.all(filePaths.map(openLocalFile));
-  return runner.importFiles(
-    await readFiles(files, nodeCrypto.computeSha256, signal),
-    { asGuest: false },
-    signal,
-  );
+  const contents = await readFiles(files, nodeCrypto.computeSha256, signal);
+  if (contents.sharedReport) return { type: 'guest', report: contents.sharedReport };
+  return runner.importFiles(contents, { asGuest: false }, signal);
 }
 
 /** Runs one scan through the app's own pipeline. Rejects when no source gave anything. */

@@ -1,3 +1,4 @@
+import type { ScanReport } from '@/lib/model/scan';
 import type { CryptoAccess, PickedFile } from '@/lib/model/services';
 import type { SourceResult } from '@/lib/model/source';
 import { SourceError, type SourceIssue } from '@/lib/model/source-issue';
@@ -6,6 +7,8 @@ import { type ParsedJson, parseJsonBytes } from '@/lib/sources/json/parse-json-b
 import { decodeDump } from '@/lib/sources/matter/decode-dump';
 import { type Checkpoint, createCheckpoint } from '@/lib/util/checkpoint';
 
+import { isSharedScan, readSharedScan } from './shared-scan/read-shared-scan';
+
 export interface DiagnosticsFile extends SourceResult {
   /** SHA-256 of its bytes. */
   hash: string;
@@ -13,6 +16,8 @@ export interface DiagnosticsFile extends SourceResult {
 
 export interface FileContents {
   diagnosticsFiles: DiagnosticsFile[];
+  /** The report of a Hopsight export, which is then the only file. */
+  sharedReport?: ScanReport;
   /** Why each of the other files could not be used. */
   rejections: SourceIssue[];
 }
@@ -48,6 +53,10 @@ export async function readFiles(
     try {
       const bytes = await readBytes(file);
       const parsed = await parseJsonBytes(bytes, checkpoint);
+      if (isSharedScan(parsed.value)) {
+        if (files.length > 1) throw new SourceError({ code: 'export_with_other_files' });
+        return { ...contents, sharedReport: await readSharedScan(parsed.value, checkpoint) };
+      }
       const result = await decodeDiagnostics(parsed, file.name, checkpoint);
       contents.diagnosticsFiles.push({ ...result, hash: await computeSha256(bytes) });
     } catch (error) {
