@@ -12,7 +12,7 @@ import { DialogHost } from '@/src/components/ui/DialogHost';
 import { colors } from '@/src/design-system/colors';
 import { FONT_ASSETS } from '@/src/design-system/typography';
 import { useHomeStore } from '@/src/store/home-store';
-import { ServicesContext } from '@/src/store/services-context';
+import { ServicesContext, useServices } from '@/src/store/services-context';
 
 import { RootNavigator } from './navigation/RootNavigator';
 import { StorageErrorScreen } from './screens/StorageErrorScreen';
@@ -21,12 +21,15 @@ void preventAutoHideAsync();
 
 function AppContent(): ReactNode {
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...Feather.font });
+  const { files } = useServices();
   const openHome = useHomeStore((state) => state.openHome);
   const isHomeOpen = useHomeStore((state) => state.runner !== null);
   const hasOpenError = useHomeStore((state) => state.openError !== null);
   const isReady = (areFontsLoaded || fontError !== null) && (isHomeOpen || hasOpenError);
 
   useEffect(() => void openHome(), [openHome]);
+  // Not right after sharing, since the receiving app may still be reading the file then.
+  useEffect(() => void files.removeTemporaryFiles(), [files]);
   useEffect(() => {
     if (isReady) hideSplashScreen();
   }, [isReady]);

@@ -115,6 +115,7 @@ export class ScanRunner {
     signal: AbortSignal,
   ): Promise<ScanResult> {
     return this.runExclusively(async () => {
+      if (contents.sharedReport) return { type: 'guest', report: contents.sharedReport };
       const previous = this.currentState;
       const startedAt = this.services.clock.now();
       const outcome = createFileOutcome(contents);

@@ -40,7 +40,7 @@ export function TextField({
           placeholderTextColor={colors.unknownText}
           selectionColor={colors.accent}
           {...inputProps}
-          style={styles.input}
+          style={[styles.input, inputProps.multiline && styles.multiline]}
         />
         {trailing}
       </View>
@@ -62,6 +62,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.md,
     borderWidth: 1,
   },
+  multiline: { minHeight: 140, textAlignVertical: 'top' },
   invalid: { borderColor: colors.trouble },
   input: {
     flex: 1,
