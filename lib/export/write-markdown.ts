@@ -10,6 +10,7 @@ import {
   describeFindingDevices,
   describeScanFigures,
   describeUplink,
+  describeVerdict,
   formatProductName,
   listReportNotes,
 } from '@/lib/wording/forum-report';
@@ -36,9 +37,8 @@ import type { ExportMetadata } from './write-json';
 
 function buildVerdictBlocks(report: ScanReport): string[] {
   return [
-    formatMarkdownHeading(1, `Hopsight report: ${describeMeshHeadline(report.scan)}`),
+    formatMarkdownHeading(1, `Hopsight report: ${describeVerdict(report)}`),
     `**${escapeMarkdown(describeScanFigures(report))}**`,
-    escapeMarkdown(describeMeshWeakness(report.scan)),
   ];
 }
 
@@ -126,6 +126,7 @@ export function writeMarkdown(report: ScanReport, { anonymized }: ExportMetadata
     formatMarkdownHeading(2, 'Findings'),
     ...(findingBlocks.length > 0 ? findingBlocks : ['No findings.']),
     formatMarkdownHeading(2, 'Grades'),
+    escapeMarkdown(`${describeMeshHeadline(report.scan)}. ${describeMeshWeakness(report.scan)}`),
     buildGradeTable(report),
     formatMarkdownHeading(2, 'Weak links'),
     buildWeakLinkTable(report),

@@ -7,12 +7,25 @@ import type { ThreadNetwork } from '@/lib/model/topology';
 
 import { formatDeviceNames, getDeviceName } from './device-names';
 import { describeRole } from './devices';
+import { describeFinding } from './findings';
 import { formatCount, formatDateTime, formatList, joinDetails, NOT_MEASURED } from './format';
 import { SOURCE_LABELS } from './labels';
 import { getNetworkName, listScanCaveats } from './mesh';
 import { describeSourceIssues } from './sources';
 
 const MAX_AFFECTED_NAME_COUNT = 10;
+
+/** Problems lead, since a mesh with a dead device can still earn an A. */
+export function describeVerdict(report: ScanReport): string {
+  const [firstProblem, ...otherProblems] = report.findings.filter(
+    ({ severity }) => severity === 'problem',
+  );
+  if (!firstProblem) return 'No problem found';
+  const { title } = describeFinding(report, firstProblem);
+  return otherProblems.length === 0
+    ? title
+    : `${title}, and ${formatCount(otherProblems.length, 'more problem')}`;
+}
 
 export function describeScanFigures(report: ScanReport): string {
   const { meshGrade, homeScore } = report.scan;
