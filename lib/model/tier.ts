@@ -25,3 +25,9 @@ const FEATURES_BY_ENTITLEMENT: Record<Entitlement, readonly Feature[]> = {
 export function canUseFeature(entitlement: Entitlement, feature: Feature): boolean {
   return FEATURES_BY_ENTITLEMENT[entitlement].includes(feature);
 }
+
+/** How far back What changed goes without `full_change_feed`. */
+export const FREE_FEED_DAY_COUNT = 7;
+
+/** How long change events are kept for someone who never subscribed. */
+export const FREE_RETENTION_DAY_COUNT = 90;

@@ -1,26 +1,30 @@
 import type { HomeState } from '@/lib/analysis/home-state';
-import type { Timestamp } from '@/lib/model/time';
+import { getWeekStart } from '@/lib/history/weeks';
 
+import { buildChangeLogUpdate } from './change-log';
 import type { DocumentStore } from './document-store';
-import type { DayLog, HomeSchema } from './schema';
+import { buildScanLogUpdate } from './scan-log';
+import { createWrite, type HomeSchema, type ScanRow } from './schema';
 import { StorageError } from './storage-error';
 
 const RETAINED_REPORT_COUNT = 3;
 
 export type HomeDocuments = DocumentStore<HomeSchema>;
 
-function getDayName(at: Timestamp): `day/${string}` {
-  return `day/${new Date(at).toISOString().slice(0, 10)}`;
-}
-
 function buildStateDocuments({ report, decisions, memory }: HomeState): Partial<HomeSchema> {
-  const documents: Partial<HomeSchema> = {
+  return {
     home: { latestScanId: report.scan.id, decisions, memory },
+    ...createWrite(`report/${report.scan.id}`, report),
   };
-  documents[`report/${report.scan.id}`] = report;
-  return documents;
 }
 
+/** A row adds to an archived week when it brings that week's last drops, or after a clock correction. */
+function listOutdatedDigests({ finishedAt, drops }: ScanRow): `digest/${string}`[] {
+  const earliestTime = drops.reduce((earliest, [, at]) => Math.min(earliest, at), finishedAt);
+  return [`digest/${getWeekStart(earliestTime)}`, `digest/${getWeekStart(finishedAt)}`];
+}
+
+/** Null before the first scan. Rejects with a `StorageError` for unreadable or newer data. */
 export async function loadHomeState(documents: HomeDocuments): Promise<HomeState | null> {
   const home = await documents.readDocument('home');
   if (!home) return null;
@@ -35,20 +39,17 @@ export function saveHomeState(documents: HomeDocuments, state: HomeState): Promi
 }
 
 /** Saves a new scan together with its history row and change events. */
-export async function saveNewScan(documents: HomeDocuments, state: HomeState): Promise<void> {
-  const { id, finishedAt, status, homeScore, meshGrade, subGrades } = state.report.scan;
-  const dayName = getDayName(finishedAt);
-  const storedDay = await documents.readDocument(dayName);
-  const day: DayLog = {
-    scans: [
-      ...(storedDay?.scans ?? []),
-      { id, finishedAt, status, homeScore, meshGrade, subGrades },
-    ],
-    changeEvents: [...(storedDay?.changeEvents ?? []), ...state.report.changeEvents],
-  };
-  const reportNames = await documents.listNames('report/');
-  await documents.commitTransaction({
-    write: { ...buildStateDocuments(state), [dayName]: day },
-    remove: reportNames.slice(0, 1 - RETAINED_REPORT_COUNT),
+export function saveNewScan(documents: HomeDocuments, state: HomeState): Promise<void> {
+  return documents.runTransaction(async (reader) => {
+    const scanLog = await buildScanLogUpdate(reader, state.report);
+    const changeLog = await buildChangeLogUpdate(reader, state.report);
+    const reportNames = await reader.listNames('report/');
+    return {
+      write: { ...buildStateDocuments(state), ...scanLog.write, ...changeLog },
+      remove: [
+        ...reportNames.slice(0, 1 - RETAINED_REPORT_COUNT),
+        ...listOutdatedDigests(scanLog.row),
+      ],
+    };
   });
 }

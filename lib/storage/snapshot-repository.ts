@@ -3,12 +3,11 @@ import type { ScanReport } from '@/lib/model/scan';
 import type { Snapshot } from '@/lib/model/snapshot';
 import type { Timestamp } from '@/lib/model/time';
 
-import type { DocumentReader } from './document-store';
 import type { HomeDocuments } from './home-repository';
-import type { HomeSchema } from './schema';
+import { createWrite, type HomeReader, type HomeSchema } from './schema';
 import { StorageError } from './storage-error';
 
-async function loadIndex(reader: DocumentReader<HomeSchema>): Promise<HomeSchema['snapshots']> {
+async function loadIndex(reader: HomeReader): Promise<HomeSchema['snapshots']> {
   return (await reader.readDocument('snapshots')) ?? { savedCount: 0, items: [] };
 }
 
@@ -46,11 +45,8 @@ export function saveSnapshot(
       meshGrade: report.scan.meshGrade,
       deviceCount: listIdentifiedDevices(report.devices).length,
     };
-    const write: Partial<HomeSchema> = {
-      snapshots: { savedCount: savedCount + 1, items: [snapshot, ...items] },
-    };
-    write[`snapshot/${snapshot.id}`] = report;
-    return { write };
+    const snapshots = { savedCount: savedCount + 1, items: [snapshot, ...items] };
+    return { write: { snapshots, ...createWrite(`snapshot/${snapshot.id}`, report) } };
   });
 }
 
