@@ -1,3 +1,23 @@
-export function DeviceTrendCard(_props: { deviceId: string }): null {
-  return null;
+import type { ReactNode } from 'react';
+
+import { Card } from '@/src/components/ui/Card';
+import { useCanUseFeature } from '@/src/hooks/use-feature';
+
+import { UpgradeRow } from '../subscription/UpgradeRow';
+import { ScoreTrend } from './ScoreTrend';
+
+export function DeviceTrendCard({ deviceId }: { deviceId: string }): ReactNode {
+  const canSeeTrends = useCanUseFeature('trends');
+  return (
+    <Card title="Trend" testID="device-trend">
+      {canSeeTrends ? (
+        <ScoreTrend deviceId={deviceId} />
+      ) : (
+        <UpgradeRow
+          title="Upgrade to see this device’s trend"
+          detail="Premium charts up to 90 days"
+        />
+      )}
+    </Card>
+  );
 }

@@ -1,15 +1,28 @@
 import { useEffect } from 'react';
 
-import { getSubscriptionStore } from '@/src/features/subscription/subscription-store';
+import { useHomeStore } from '@/src/store/home-store';
 import { useServices } from '@/src/store/services-context';
 
+import { useDigestReminder } from '../digest/use-digest-reminder';
+import { useSubscriptionStore } from '../subscription/subscription-store';
+import { runOpeningTasks } from './run-opening-tasks';
+import { useIsForeground } from './use-is-foreground';
+
+/** What the app does on its own at launch, on each return to the foreground and on each transaction. */
 export function HistoryEffects(): null {
   const services = useServices();
+  const runner = useHomeStore((state) => state.runner);
+  const syncEntitlement = useSubscriptionStore((state) => state.syncEntitlement);
+  const isForeground = useIsForeground();
+
+  useEffect(
+    () => services.billing.subscribeToTransactions(() => void syncEntitlement()),
+    [services, syncEntitlement],
+  );
   useEffect(() => {
-    const { syncEntitlement } = getSubscriptionStore(services).getState();
-    const syncQuietly = (): void => void syncEntitlement().catch(() => undefined);
-    syncQuietly();
-    return services.billing.subscribeToTransactions(syncQuietly);
-  }, [services]);
+    // Failed maintenance loses nothing, and the next opening repeats it.
+    if (runner && isForeground) runOpeningTasks(services).catch(() => undefined);
+  }, [services, runner, isForeground]);
+  useDigestReminder();
   return null;
 }

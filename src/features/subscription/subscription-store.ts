@@ -1,15 +1,15 @@
-import type { PurchaseOutcome } from '@/lib/model/billing';
 import type { Entitlement } from '@/lib/model/settings';
 import { defineStore } from '@/src/store/define-store';
 import { getHomeStore } from '@/src/store/home-store';
 import { getSettingsStore } from '@/src/store/settings-store';
 
-/** Every action rejects when the app store fails, and then leaves the entitlement as last known. */
+/** When the app store fails, every action leaves the entitlement as last known. */
 interface SubscriptionState {
   /** A purchase awaits approval or payment. */
   isPurchasePending: boolean;
+  /** Never rejects, since the user did not ask for it. */
   syncEntitlement: () => Promise<void>;
-  purchaseSubscription: () => Promise<PurchaseOutcome>;
+  purchaseSubscription: () => Promise<void>;
   restoreSubscription: () => Promise<Entitlement>;
 }
 
@@ -34,13 +34,15 @@ export const [getSubscriptionStore, useSubscriptionStore] = defineStore<Subscrip
       isPurchasePending: false,
       syncEntitlement: async () => {
         const requestId = ++lastRequestId;
-        await applyEntitlement(await services.billing.getEntitlement(), requestId);
+        await services.billing
+          .getEntitlement()
+          .then((entitlement) => applyEntitlement(entitlement, requestId))
+          .catch(() => undefined);
       },
       purchaseSubscription: async () => {
         const outcome = await services.billing.purchase();
         if (outcome === 'pending') set({ isPurchasePending: true });
         if (outcome === 'purchased') await applyEntitlement('premium', ++lastRequestId);
-        return outcome;
       },
       restoreSubscription: async () => {
         const entitlement = await services.billing.restore();

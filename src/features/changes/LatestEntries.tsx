@@ -1,0 +1,42 @@
+import { type ReactNode, useState } from 'react';
+
+import type { FeedEntry } from '@/lib/history/feed-entries';
+import type { ScanReport } from '@/lib/model/scan';
+import { capitalizeFirst, formatAge } from '@/lib/wording/format';
+import { AppText } from '@/src/components/ui/AppText';
+import { useNow } from '@/src/hooks/use-now';
+
+import { FeedEntryRow } from './FeedEntryRow';
+import { FeedEntrySheet } from './FeedEntrySheet';
+
+interface LatestEntriesProps {
+  report: ScanReport;
+  entries: readonly FeedEntry[];
+  emptyText: string;
+}
+
+export function LatestEntries({ report, entries, emptyText }: LatestEntriesProps): ReactNode {
+  const now = useNow();
+  const [expandedEntry, setExpandedEntry] = useState<FeedEntry | null>(null);
+  if (entries.length === 0) return <AppText>{emptyText}</AppText>;
+  return (
+    <>
+      {entries.map((entry) => (
+        <FeedEntryRow
+          key={entry.id}
+          report={report}
+          entry={entry}
+          timeText={capitalizeFirst(formatAge(entry.updatedAt, now))}
+          onExpand={setExpandedEntry}
+        />
+      ))}
+      {expandedEntry && (
+        <FeedEntrySheet
+          report={report}
+          entry={expandedEntry}
+          onClose={() => setExpandedEntry(null)}
+        />
+      )}
+    </>
+  );
+}
