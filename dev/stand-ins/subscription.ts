@@ -18,8 +18,8 @@ interface SubscriptionControls {
   hasRestorablePurchase: boolean;
   notificationPermission: boolean;
   scheduledReminders: readonly Reminder[];
-  /** Raising it taps a reminder. */
-  reminderTapCount: number;
+  /** Setting it taps a reminder. Set before launch, it is the tap that launched the app. */
+  hasUndeliveredTap: boolean;
 }
 
 export const subscriptionControls = createControlStore<SubscriptionControls>('subscription', {
@@ -29,7 +29,7 @@ export const subscriptionControls = createControlStore<SubscriptionControls>('su
   hasRestorablePurchase: false,
   notificationPermission: true,
   scheduledReminders: [],
-  reminderTapCount: 0,
+  hasUndeliveredTap: false,
 });
 
 function requestStore<Result>(
@@ -39,12 +39,6 @@ function requestStore<Result>(
   return controls.storeStatus === 'available'
     ? Promise.resolve(createResponse(controls))
     : Promise.reject(new BillingError(controls.storeStatus));
-}
-
-function subscribeToControl(key: keyof SubscriptionControls, listener: () => void): () => void {
-  return subscriptionControls.subscribe((controls, previous) => {
-    if (controls[key] !== previous[key]) listener();
-  });
 }
 
 const billing: Billing = {
@@ -63,14 +57,25 @@ const billing: Billing = {
       return subscriptionControls.getState().entitlement;
     }),
   openManagement: () => requestStore(() => alert('A phone opens the store’s subscriptions here.')),
-  subscribeToTransactions: (listener) => subscribeToControl('entitlement', listener),
+  subscribeToTransactions: (listener) =>
+    subscriptionControls.subscribe((controls, previous) => {
+      if (controls.entitlement !== previous.entitlement) listener();
+    }),
 };
 
 const reminders: Reminders = {
   requestPermission: () => Promise.resolve(subscriptionControls.getState().notificationPermission),
   replaceSchedule: (scheduledReminders) =>
     Promise.resolve(subscriptionControls.setState({ scheduledReminders })),
-  subscribeToOpen: (listener) => subscribeToControl('reminderTapCount', listener),
+  subscribeToOpen: (listener) => {
+    const deliverTap = (): void => {
+      if (!subscriptionControls.getState().hasUndeliveredTap) return;
+      subscriptionControls.setState({ hasUndeliveredTap: false });
+      listener();
+    };
+    deliverTap();
+    return subscriptionControls.subscribe(deliverTap);
+  },
 };
 
 export function createSubscriptionStandIns(): Pick<Services, 'billing' | 'reminders'> {
