@@ -1,6 +1,6 @@
 const LINE_BREAKS_AND_CONTROLS = /[\0-\x1f\x7f-\x9f\u2028\u2029\u202a-\u202e\u2066-\u2069]+/g;
-/** Inline syntax, and the two prefixes from which forums make a link on their own. */
-const INLINE_SYNTAX = /[\\`*_[\]|~#$^&<>]|:\/\/|www\./gi;
+/** Inline syntax, and the parts of a URL or mail address that trigger an automatic link. */
+const INLINE_SYNTAX = /[\\`*_[\]|~#$^@&<>]|:\/\/|www\./gi;
 const LEADING_BLOCK_MARKER = /^(?:[-+=]|\d+[.)](?= |$))/;
 
 /** Some Markdown dialects ignore a backslash before these. */

@@ -33,7 +33,6 @@ async function runScan(
   }
   const files = await Promise.all(filePaths.map(openLocalFile));
   const contents = await readFiles(files, nodeCrypto.computeSha256, signal);
-  if (contents.sharedReport) return { type: 'guest', report: contents.sharedReport };
   return runner.importFiles(contents, { asGuest: false }, signal);
 }
 

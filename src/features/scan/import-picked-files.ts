@@ -35,7 +35,6 @@ export async function importPickedFiles(
   signal: AbortSignal,
 ): Promise<ScanResult> {
   const contents = await readFiles(files, services.crypto.computeSha256, signal);
-  if (contents.sharedReport) return { type: 'guest', report: contents.sharedReport };
   const asGuest = canEnterHistory(contents, runner.state) && (await askIsGuest(services, signal));
   return runner.importFiles(contents, { asGuest }, signal);
 }
