@@ -34,7 +34,10 @@ export function useExportFile(
 
   const shareFile = (): void => {
     if (!file) return;
-    runTask(() => services.files.shareFile(file).finally(() => setHashKey(createHashKey())));
+    runTask(async () => {
+      await services.files.shareFile(file);
+      setHashKey(createHashKey());
+    });
   };
   return { file, shareState, shareFile };
 }

@@ -1,0 +1,54 @@
+import Papa from 'papaparse';
+
+import { scanSimulatedHome } from '@/dev/simulator/scan-simulated-home';
+import { buildScenarioHome, DEFAULT_SCENARIO } from '@/dev/simulator/scenario';
+import { createExportFile } from '@/lib/export/create-export-file';
+import { readFiles } from '@/lib/sources/files/read-files';
+import { nodeCrypto } from '@/scripts/node-services/crypto';
+
+/** A second scan, after the faults struck and a device left, so that no list of the report is empty. */
+export async function buildReport(scenarioOverrides = {}, editHome = (_home) => {}) {
+  const scenario = { ...DEFAULT_SCENARIO, ...scenarioOverrides };
+  const soundHome = buildScenarioHome({ ...scenario, faults: [] });
+  const faultyHome = buildScenarioHome(scenario);
+  soundHome.devices.forEach((device, index) => {
+    device.outages = faultyHome.devices[index].outages;
+  });
+  removeWifiDevice(faultyHome);
+  [soundHome, faultyHome].forEach(editHome);
+  return (await scanSimulatedHome(faultyHome, await scanSimulatedHome(soundHome))).report;
+}
+
+export function removeWifiDevice(home) {
+  const removedDevice = home.devices.find((device) => device.role === 'wifi');
+  home.devices = home.devices.filter((device) => device !== removedDevice);
+}
+
+export function exportText(report, format, anonymized = false) {
+  return createExportFile(report, { format, anonymized }, nodeCrypto.getRandomBytes).content;
+}
+
+export function exportJson(report, anonymized = false) {
+  return JSON.parse(exportText(report, 'json', anonymized));
+}
+
+export function parseCsv(text) {
+  const { data, errors } = Papa.parse<Record<string, string>>(text, {
+    header: true,
+    delimiter: ',',
+    newline: '\r\n',
+    skipEmptyLines: true,
+  });
+  if (errors.length > 0) throw new Error(`Invalid CSV: ${JSON.stringify(errors[0])}`);
+  return data;
+}
+
+export function createPickedFile(name, text) {
+  const bytes = Buffer.from(text);
+  return { name, byteLength: bytes.length, readBytes: async () => bytes };
+}
+
+export function readTextFiles(textsByName: Record<string, string>) {
+  const files = Object.entries(textsByName).map(([name, text]) => createPickedFile(name, text));
+  return readFiles(files, nodeCrypto.computeSha256, new AbortController().signal);
+}
