@@ -1,4 +1,4 @@
-import type { SourceRecord } from '@/lib/model/match';
+import { createUnmatchedRecord, type SourceRecord } from '@/lib/model/match';
 import {
   type ObservedRecord,
   type RecordKind,
@@ -129,19 +129,9 @@ export function reconcileRecords(
       if (stored) absentRecords.delete(stored);
     }
     if (stored) previousById.set(observed.id, stored);
-    const record = stored ? completeFromStored(observed, stored) : observed;
-    records.push({
-      ...record,
-      deviceId: '',
-      sourceName: record.userName ?? record.nodeLabel ?? record.productName ?? '',
-      matchConfidence: 1,
-      matchState: 'auto',
-      unmatchedReason: null,
-      candidateRecordIds: [],
-      leftover: false,
-      stale: false,
-      listedAt: now,
-    });
+    records.push(
+      createUnmatchedRecord(stored ? completeFromStored(observed, stored) : observed, now),
+    );
   });
 
   const listedScopes = listListedScopes(outcomes);

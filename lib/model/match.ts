@@ -24,3 +24,41 @@ export interface SourceRecord extends ObservedRecord {
   /** The last scan in which the source listed it. */
   listedAt: Timestamp;
 }
+
+/** Lists each field, since spreading this many gives an object that is slow to build and to read. */
+export function createUnmatchedRecord(record: ObservedRecord, listedAt: Timestamp): SourceRecord {
+  return {
+    id: record.id,
+    source: record.source,
+    channel: record.channel,
+    kind: record.kind,
+    cached: record.cached,
+    incomplete: record.incomplete,
+    reachable: record.reachable,
+    userName: record.userName,
+    nodeLabel: record.nodeLabel,
+    productName: record.productName,
+    vendorName: record.vendorName,
+    room: record.room,
+    firmwareVersion: record.firmwareVersion,
+    category: record.category,
+    rawKeys: record.rawKeys,
+    bridgeRecordId: record.bridgeRecordId,
+    transport: record.transport,
+    thread: record.thread,
+    rebootCount: record.rebootCount,
+    bootReason: record.bootReason,
+    battery: record.battery,
+    wifiRssi: record.wifiRssi,
+    fabricTable: record.fabricTable,
+    deviceId: '',
+    sourceName: record.userName ?? record.nodeLabel ?? record.productName ?? '',
+    matchConfidence: 1,
+    matchState: 'auto',
+    unmatchedReason: null,
+    candidateRecordIds: [],
+    leftover: false,
+    stale: false,
+    listedAt,
+  };
+}

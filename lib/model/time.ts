@@ -15,6 +15,10 @@ export interface TimeRange {
   end: Timestamp;
 }
 
+export function isInAnyRange(at: Timestamp, ranges: readonly TimeRange[]): boolean {
+  return ranges.some((range) => range.start <= at && at < range.end);
+}
+
 export interface Clock {
   now: () => Timestamp;
 }

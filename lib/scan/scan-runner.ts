@@ -19,6 +19,7 @@ import { createCheckpoint } from '@/lib/util/checkpoint';
 
 import { recognizesHome } from './at-home';
 import { type FetchRequest, fetchSources } from './fetch-sources';
+import { isKnownFile } from './known-file';
 import { hasSignificantChange } from './significant-change';
 import { createFileOutcome } from './source-outcome';
 
@@ -125,9 +126,8 @@ export class ScanRunner {
         return { type: 'guest', report };
       }
 
-      const knownHashes = previous?.memory.fileHashes ?? [];
       const diagnosticsFiles = contents.diagnosticsFiles.filter(
-        (file) => !knownHashes.includes(file.hash),
+        (file) => !previous || !isKnownFile(file, previous),
       );
       if (previous && diagnosticsFiles.length === 0)
         return { type: 'unchanged', report: previous.report };
@@ -138,7 +138,7 @@ export class ScanRunner {
         signal,
       );
       state.memory.fileHashes = [
-        ...knownHashes,
+        ...state.memory.fileHashes,
         ...diagnosticsFiles.map((file) => file.hash),
       ].slice(-MAX_FILE_HASH_COUNT);
       return this.saveScan(state);

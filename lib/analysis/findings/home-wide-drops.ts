@@ -1,5 +1,5 @@
 import { isWifiOrEthernet } from '@/lib/model/record';
-import type { TimeRange, Timestamp } from '@/lib/model/time';
+import { isInAnyRange, type TimeRange, type Timestamp } from '@/lib/model/time';
 import { memoizeByReference } from '@/lib/util/collections';
 import { splitIntoBursts } from '@/lib/util/bursts';
 
@@ -37,5 +37,5 @@ export function omitHomeWideDrops(
   dropTimes: readonly Timestamp[],
 ): Timestamp[] {
   const ranges = findHomeWideDrops(context);
-  return dropTimes.filter((at) => !ranges.some((range) => range.start <= at && at < range.end));
+  return dropTimes.filter((at) => !isInAnyRange(at, ranges));
 }

@@ -3,7 +3,7 @@ import type { Device } from '@/lib/model/device';
 import { isWifiOrEthernet } from '@/lib/model/record';
 import type { DeviceScore, ScoreEvidence } from '@/lib/model/score';
 import type { Outage } from '@/lib/model/source';
-import type { TimeRange } from '@/lib/model/time';
+import { isInAnyRange, type TimeRange, type Timestamp } from '@/lib/model/time';
 
 import { THRESHOLDS } from '../thresholds';
 import { findRestarts, isShortOutage, type WatchedDevice } from './availability';
@@ -17,35 +17,36 @@ export interface TrackedDevice {
   history: DeviceHistory;
 }
 
+/** Home Assistant marks a node unavailable some minutes after another source would miss it. */
+function coversDrop(outage: Outage, drop: TimeRange): boolean {
+  return (
+    outage.start <= drop.end + THRESHOLDS.sharedDropSpreadMs &&
+    (outage.end ?? Infinity) >= drop.start
+  );
+}
+
 /** Counts each drop once, whether a scan, Home Assistant's history or both saw it. */
 function collectDrops(
   { availability, scanDrops }: DeviceHistory,
   restarts: readonly TimeRange[],
 ): Pick<ScoreEvidence, 'dropTimes' | 'availability'> {
   if (!availability) return { dropTimes: scanDrops.map((drop) => drop.end), availability };
-  const isInRestart = ({ start }: Outage): boolean =>
-    restarts.some((restart) => restart.start <= start && start < restart.end);
-  const isRestartOnly = (outage: Outage): boolean =>
-    isInRestart(outage) && isShortOutage(outage, availability);
-  const isDrop = (outage: Outage): boolean =>
-    outage.start > availability.start && !isInRestart(outage);
-
-  const dropTimes = availability.outages.filter(isDrop).map((outage) => outage.start);
-  for (const drop of scanDrops) {
-    const isInHistory = availability.outages.some(
-      (outage) =>
-        (isDrop(outage) || isRestartOnly(outage)) &&
-        outage.start <= drop.end + THRESHOLDS.sharedDropSpreadMs &&
-        (outage.end ?? Infinity) >= drop.start,
-    );
-    if (!isInHistory) dropTimes.push(drop.end);
-  }
+  const dropTimes: Timestamp[] = [];
+  const shownOutages: Outage[] = [];
+  let unrecordedDrops = scanDrops;
+  availability.outages.forEach((outage) => {
+    const isInRestart = isInAnyRange(outage.start, restarts);
+    const isRestartOnly = isInRestart && isShortOutage(outage, availability);
+    const isDrop = !isInRestart && outage.start > availability.start;
+    if (isDrop) dropTimes.push(outage.start);
+    if (!isRestartOnly) shownOutages.push(outage);
+    if (isDrop || isRestartOnly)
+      unrecordedDrops = unrecordedDrops.filter((drop) => !coversDrop(outage, drop));
+  });
+  unrecordedDrops.forEach((drop) => dropTimes.push(drop.end));
   return {
     dropTimes: dropTimes.sort((first, second) => first - second),
-    availability: {
-      ...availability,
-      outages: availability.outages.filter((outage) => !isRestartOnly(outage)),
-    },
+    availability: { start: availability.start, end: availability.end, outages: shownOutages },
   };
 }
 

@@ -18,17 +18,15 @@ export function buildAddressEntries(
   profiles: readonly DeviceProfile[],
   routerLabels: readonly RouterLabel[],
 ): AddressEntry[] {
+  const tiedAddresses = new Map(
+    routerLabels.map((label) => [label.borderRouterDeviceId, label.extAddress]),
+  );
   return profiles.map(({ device, records }) => {
-    const extAddresses: string[] = [];
-    const addAddress = (address: string | null): void => {
-      if (isUsableHexKey(address) && !extAddresses.includes(address)) extAddresses.push(address);
-    };
-    records.forEach((record) => addAddress(record.rawKeys.extAddress));
-    if (device.isBorderRouter) {
-      for (const label of routerLabels) {
-        if (label.borderRouterDeviceId === device.id) addAddress(label.extAddress);
-      }
-    }
+    const extAddresses = records
+      .map((record) => record.rawKeys.extAddress)
+      .concat(tiedAddresses.get(device.id) ?? null)
+      .filter((address, index, addresses) => addresses.indexOf(address) === index)
+      .filter(isUsableHexKey);
     const { id: deviceId, networkId, rloc16 } = device;
     return { deviceId, networkId, rloc16, extAddresses, isOffline: device.reachable === false };
   });

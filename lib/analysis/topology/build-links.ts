@@ -38,12 +38,14 @@ function isSameRow(row: NeighborRow, previous: NeighborRow | undefined): boolean
   );
 }
 
-function isSameEntry(entry: AddressEntry, previous: AddressEntry): boolean {
+function isSameEntry(entry: AddressEntry, previous: AddressEntry | undefined): boolean {
   return (
+    entry.deviceId === previous?.deviceId &&
     entry.networkId === previous.networkId &&
     entry.rloc16 === previous.rloc16 &&
     entry.isOffline === previous.isOffline &&
-    entry.extAddresses.join() === previous.extAddresses.join()
+    entry.extAddresses.length === previous.extAddresses.length &&
+    entry.extAddresses.every((address, index) => address === previous.extAddresses[index])
   );
 }
 
@@ -52,13 +54,17 @@ function listChangedEntries(
   entries: readonly AddressEntry[],
   previousEntries: readonly AddressEntry[],
 ): AddressEntry[] {
-  const outdatedById = indexBy(previousEntries, (entry) => entry.deviceId);
+  // Entries mostly keep their index, so only the others need a look-up by id.
+  const isUnchangedAt = entries.map((entry, index) => isSameEntry(entry, previousEntries[index]));
+  const outdatedById = indexBy(
+    previousEntries.filter((_, index) => !isUnchangedAt[index]),
+    (entry) => entry.deviceId,
+  );
   const changedEntries: AddressEntry[] = [];
-  entries.forEach((entry) => {
-    const previous = outdatedById.get(entry.deviceId);
-    if (previous && isSameEntry(entry, previous)) outdatedById.delete(entry.deviceId);
+  for (const entry of entries.filter((_, index) => !isUnchangedAt[index])) {
+    if (isSameEntry(entry, outdatedById.get(entry.deviceId))) outdatedById.delete(entry.deviceId);
     else changedEntries.push(entry);
-  });
+  }
   return [...changedEntries, ...outdatedById.values()];
 }
 
@@ -80,18 +86,16 @@ function createLinkReuser(
     affectedEntries.flatMap((entry) => entry.rloc16 ?? []),
   );
   const changedDeviceIds = new Set(changedEntries.map((entry) => entry.deviceId));
+  const hasChangedTarget = (row: NeighborRow): boolean =>
+    changedAddresses.has(row.extAddress) || changedRloc16s.has(row.rloc16);
   const linksByReporter = groupLinksByReporter(previous.links);
   return (deviceId, rows) => {
     const previousRows = previous.tableRecords.get(deviceId)?.thread?.neighbors;
     const isReusable =
       rows.length === previousRows?.length &&
       !changedDeviceIds.has(deviceId) &&
-      rows.every(
-        (row, index) =>
-          isSameRow(row, previousRows[index]) &&
-          !changedAddresses.has(row.extAddress) &&
-          !changedRloc16s.has(row.rloc16),
-      );
+      rows.every((row, index) => isSameRow(row, previousRows[index])) &&
+      (changedEntries.length === 0 || !rows.some(hasChangedTarget));
     return isReusable ? linksByReporter.get(deviceId) : undefined;
   };
 }

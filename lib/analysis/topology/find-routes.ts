@@ -25,7 +25,7 @@ function comparePaths(first: Path, second: Path): number {
 }
 
 /** Dijkstra's algorithm from all border routers at once, over the routers that `isUsable` accepts. */
-function findCheapestPaths(
+export function findCheapestPaths(
   graph: readonly RouterVertex[],
   isUsable: (device: Device) => boolean,
 ): Map<string, Path> {

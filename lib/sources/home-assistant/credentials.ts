@@ -61,6 +61,9 @@ export function parseAddress(input: string): Parsed<AddressProblem> {
   const hostname = parseUrl(`http://${hostAndPort}`)?.hostname;
   if (!hostname || /^https?$|[^\w.:[\]-]/.test(hostname))
     return { value: null, problem: 'malformed' };
+  // URL reads `192.168.1` and `192.168.001.020` as other addresses than the user meant.
+  if (ipaddr.IPv4.isValid(hostname) && hostAndPort.split(':')[0] !== hostname)
+    return { value: null, problem: 'malformed' };
   const isLocal = isLocalHost(hostname);
   if (scheme === 'http' && !isLocal) return { value: null, problem: 'insecure_public_host' };
   const defaultScheme = isLocal && !hostAndPort.endsWith(':443') ? 'http' : 'https';

@@ -1,41 +1,41 @@
-import { Tokenizer, TokenParser, TokenType } from '@streamparser/json';
+import { parseChunked, type ParseChunkedState } from '@discoveryjs/json-ext';
 
-import { SourceError } from '@/lib/model/source-issue';
+import { SourceError, type SourceIssueCode } from '@/lib/model/source-issue';
+import { CancelledError } from '@/lib/util/cancellation';
 import type { Checkpoint } from '@/lib/util/checkpoint';
 
+import { LargeIntegerQuoter } from './large-integer-quoter';
 import { MAX_INPUT_BYTES, MAX_NESTING_DEPTH } from './limits';
+import { splitJsonText } from './split-json-text';
 
-const CHUNK_BYTE_LENGTH = 16 * 1024;
-
-/** Whether an integer beyond 2^53 is spelled as a tool that holds it in a double would write it. */
-function isDoubleSpelling(text: string, value: number): boolean {
-  const seventeenDigits = value
-    .toExponential(16)
-    .replace(/\.|e.*/g, '')
-    .padEnd(text.length, '0');
-  return text === String(value) || text === seventeenDigits || BigInt(text) === BigInt(value);
-}
-
-/** Keeps integers beyond 2^53 as bigint, and notes whether any of them still has all its digits. */
-class LosslessTokenizer extends Tokenizer {
-  hasLargeInteger = false;
-  hasExactLargeInteger = false;
-
-  protected override parseNumber(text: string): number {
-    const value = Number(text);
-    if (value <= Number.MAX_SAFE_INTEGER) return value;
-    this.hasLargeInteger = true;
-    if (!/^\d{1,20}$/.test(text)) return value;
-    this.hasExactLargeInteger ||= !isDoubleSpelling(text, value);
-    // The library documents this override for big numbers, but types its result as a number.
-    return BigInt(text) as unknown as number;
-  }
-}
+const CONTAINERS_PER_BATCH = 64;
 
 export interface ParsedJson {
+  /** A member beyond 2^53 is a decimal string. */
   value: unknown;
   /** Every integer beyond 2^53 was already rounded to a double when the text was written. */
   rounded: boolean;
+}
+
+function isContainer(value: unknown): value is object {
+  return typeof value === 'object' && value !== null;
+}
+
+async function assertNestingLimit(root: unknown, checkpoint: Checkpoint): Promise<void> {
+  let level = [root].filter(isContainer);
+  for (let depth = 1; level.length > 0; depth++) {
+    if (depth > MAX_NESTING_DEPTH) throw new SourceError({ code: 'file_too_deep' });
+    const nextLevel: object[] = [];
+    const collectContainer = (member: unknown): unknown =>
+      typeof member === 'object' && member && nextLevel.push(member);
+    for (let index = 0; index < level.length; index += CONTAINERS_PER_BATCH) {
+      level
+        .slice(index, index + CONTAINERS_PER_BATCH)
+        .forEach((container) => Object.values(container).forEach(collectContainer));
+      await checkpoint();
+    }
+    level = nextLevel;
+  }
 }
 
 /** Parses UTF-8 JSON losslessly, in time slices. Rejects with a `SourceError` naming the cause. */
@@ -44,37 +44,37 @@ export async function parseJsonBytes(
   checkpoint: Checkpoint,
 ): Promise<ParsedJson> {
   if (bytes.length > MAX_INPUT_BYTES) throw new SourceError({ code: 'file_too_large' });
-  const tokenizer = new LosslessTokenizer();
-  const parser = new TokenParser();
-  let depth = 0;
-  let value: unknown;
-  tokenizer.onToken = (parsedToken) => {
-    const { token } = parsedToken;
-    if (token === TokenType.LEFT_BRACE || token === TokenType.LEFT_BRACKET) {
-      if (++depth > MAX_NESTING_DEPTH) throw new SourceError({ code: 'file_too_deep' });
-    } else if (token === TokenType.RIGHT_BRACE || token === TokenType.RIGHT_BRACKET) {
-      depth--;
+  const quoter = new LargeIntegerQuoter();
+  let parserState: ParseChunkedState | undefined;
+  let isBlank = true;
+  let isFullyRead = false;
+
+  async function* readChunks(): AsyncGenerator<string> {
+    for (const chunk of splitJsonText(bytes)) {
+      isBlank &&= chunk.trim() === '';
+      yield quoter.quoteChunk(chunk);
+      await checkpoint();
     }
-    parser.write(parsedToken);
-  };
-  parser.onValue = (element) => {
-    if (depth === 0) value = element.value;
+    isFullyRead = true;
+  }
+  const isRootOpen = (): boolean =>
+    parserState?.rootValuesCount === 0 && parserState.currentRootValue !== undefined;
+  const classifyFailure = (error: unknown): SourceIssueCode => {
+    // Hermes parses recursively, so extreme nesting overflows its stack.
+    if (error instanceof RangeError) return 'file_too_deep';
+    if (isFullyRead && isBlank) return 'file_empty';
+    return isFullyRead && isRootOpen() ? 'file_truncated' : 'file_not_json';
   };
 
-  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTE_LENGTH) {
-    try {
-      tokenizer.write(bytes.subarray(offset, offset + CHUNK_BYTE_LENGTH));
-    } catch (error) {
-      throw error instanceof SourceError ? error : new SourceError({ code: 'file_not_json' });
-    }
-    await checkpoint();
-  }
-  if (depth > 0) throw new SourceError({ code: 'file_truncated' });
-  try {
-    tokenizer.end();
-  } catch {
-    throw new SourceError({ code: 'file_not_json' });
-  }
-  if (value === undefined) throw new SourceError({ code: 'file_empty' });
-  return { value, rounded: tokenizer.hasLargeInteger && !tokenizer.hasExactLargeInteger };
+  const value: unknown = await parseChunked(readChunks, {
+    onChunk: (_length, _chunk, _pendingText, state) => (parserState = state),
+  }).catch((error: unknown) => {
+    throw error instanceof CancelledError
+      ? error
+      : new SourceError({ code: classifyFailure(error) });
+  });
+  // The library accepts text that stops right after a bracket.
+  if (isRootOpen()) throw new SourceError({ code: 'file_truncated' });
+  await assertNestingLimit(value, checkpoint);
+  return { value, rounded: quoter.isRounded };
 }

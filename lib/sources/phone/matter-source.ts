@@ -1,3 +1,4 @@
+import type { ObservedRecord } from '@/lib/model/record';
 import type { HomeSource } from '@/lib/model/source';
 
 import type { HomeBridge } from './home-bridge';
@@ -51,9 +52,16 @@ export function createMatterSource(
       }
 
       const plans = planNodeReads(home, knownRecords);
-      const results = await readDevices(plans, executePlan, signal, onProgress);
+      // Each node is decoded as it arrives, which keeps every task short.
+      const readAndDecode = async (
+        plan: NodePlan,
+      ): Promise<NodeResult & { records: ObservedRecord[] }> => {
+        const result = await executePlan(plan);
+        return { ...result, records: buildNodeRecords(homeId, result) };
+      };
+      const results = await readDevices(plans, readAndDecode, signal, onProgress);
       return {
-        records: results.flatMap((result) => buildNodeRecords(homeId, result)),
+        records: results.flatMap((result) => result.records),
         listedKinds: ['node', 'bridged'],
         issues: listRefusalIssues(results),
       };

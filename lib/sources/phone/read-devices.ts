@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 
 import type { FetchOptions } from '@/lib/model/source';
-import { assertNotAborted } from '@/lib/util/cancellation';
+import { createCheckpoint } from '@/lib/util/checkpoint';
 
 import { MAX_CONCURRENT_DEVICES } from './read-limits';
 
@@ -13,6 +13,7 @@ export function readDevices<Device, Reading>(
   onProgress: FetchOptions['onProgress'],
 ): Promise<Reading[]> {
   const limitConcurrency = pLimit(MAX_CONCURRENT_DEVICES);
+  const checkpoint = createCheckpoint(signal);
   const totalCount = devices.length;
   let completedCount = 0;
   onProgress?.({ completedCount, totalCount });
@@ -20,7 +21,7 @@ export function readDevices<Device, Reading>(
     devices.map((device) =>
       limitConcurrency(async () => {
         const reading = await readDevice(device);
-        assertNotAborted(signal);
+        await checkpoint();
         completedCount++;
         onProgress?.({ completedCount, totalCount });
         return reading;

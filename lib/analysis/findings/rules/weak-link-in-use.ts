@@ -1,13 +1,12 @@
-import { type Device, isRouter } from '@/lib/model/device';
 import type { Finding } from '@/lib/model/finding';
 import type { FindingEvidence } from '@/lib/model/finding-evidence';
-import { groupLinksByReporter, indexRoutes } from '@/lib/model/report-index';
 import type { Link } from '@/lib/model/topology';
 import { groupBy, listUnique } from '@/lib/util/collections';
 
 import { hasWeakLqi, hasWeakSignal, isLosingMessages } from '../../topology/link-quality';
 import { findFartherEnd, listCurrentDependentIds } from '../../topology/weak-links';
 import { createFinding, type FindingContext, type FindingRule } from '../finding-context';
+import { isDetour, isRouteInDoubt } from '../route-doubt';
 
 function createLinkEvidence(link: Link): FindingEvidence {
   const { fromDeviceId, toDeviceId, avgRssi, lqi, lqiOut, messageErrorRate } = link;
@@ -24,15 +23,6 @@ function isUnexplainedHarm({ explainedMessageLossIds }: FindingContext, link: Li
   return hasWeakLqi(link) || (isLosingMessages(link) && !isLossExplained);
 }
 
-/** A router that publishes no table may have a better link that nobody reports. */
-function isRouteInDoubt(context: FindingContext, deviceId: string): boolean {
-  return (
-    isRouter(context.devicesById.get(deviceId) as Device) &&
-    (indexRoutes(context.routes).get(deviceId)?.estimated === true ||
-      !groupLinksByReporter(context.links).has(deviceId))
-  );
-}
-
 export const findWeakLinksInUse: FindingRule = (context) => {
   const suspectLinks = context.links.filter(
     (link) => !link.lastKnown && (isMarginal(link) || isLosingMessages(link)),
@@ -41,6 +31,7 @@ export const findWeakLinksInUse: FindingRule = (context) => {
   const marginalLinks = new Map<string, Link>();
   groupBy(suspectLinks, (link) => findFartherEnd(context.routes, link)).forEach(
     (links, deviceId) => {
+      if (context.offlineDevices.length > 0 && isDetour(context, deviceId)) return;
       const harmfulLinks = links.filter((link) => isUnexplainedHarm(context, link));
       if (harmfulLinks.length === 0) {
         const marginalLink = links.find(isMarginal);
