@@ -1,0 +1,88 @@
+import { Canvas, Group, Picture } from '@shopify/react-native-skia';
+import { type ReactNode, useImperativeHandle } from 'react';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { useDerivedValue } from 'react-native-reanimated';
+
+import { convertToScreen, getFitCamera, getSceneCamera, zoomCamera } from '@/lib/map/camera';
+import { expandRect } from '@/lib/map/geometry';
+import { getItem } from '@/lib/map/get-item';
+import { findHit } from '@/lib/map/hit-test';
+
+import { drawIslandsAndEdges, drawNodes } from '../drawing/draw-scene';
+import { recordPicture } from '../drawing/record-picture';
+import type { MapViewProps } from '../map-view';
+import { createCameraGesture } from './create-camera-gesture';
+import { LitPath } from './LitPath';
+import { animateCamera, readCamera, useAnimatedCamera } from './use-animated-camera';
+import { useLabelPicture } from './use-label-picture';
+
+/** In map units: room for island borders and glows. */
+const PICTURE_MARGIN = 40;
+
+export function MapView2D({
+  ref,
+  scene,
+  viewport,
+  fonts,
+  getLabelSprite,
+  isInScrollView,
+  onPress,
+}: MapViewProps): ReactNode {
+  const { bounds, circles } = scene.layout;
+  const fitCamera = getFitCamera(bounds, viewport);
+  const fitScale = fitCamera.scale;
+  const sceneCamera = getSceneCamera(scene, viewport);
+  const camera = useAnimatedCamera(sceneCamera);
+  useImperativeHandle(ref, () => ({
+    zoomBy: (factor) => {
+      const current = readCamera(camera);
+      animateCamera(camera, zoomCamera(current, current, factor, fitScale));
+    },
+    showWholeMap: () => animateCamera(camera, fitCamera),
+    showHighlight: () => animateCamera(camera, sceneCamera),
+  }));
+
+  const transform = useDerivedValue(() => {
+    'worklet';
+    const current = readCamera(camera);
+    const origin = convertToScreen({ x: 0, y: 0 }, current, viewport);
+    return [{ translateX: origin.x }, { translateY: origin.y }, { scale: current.scale }];
+  });
+  const labelPicture = useLabelPicture(camera, { scene, viewport, getLabelSprite, fitScale });
+  const pictureBounds = expandRect(bounds, PICTURE_MARGIN);
+  const edgePicture = recordPicture(pictureBounds, (canvas) =>
+    drawIslandsAndEdges(canvas, scene, fitScale),
+  );
+  const nodePicture = recordPicture(pictureBounds, (canvas) => drawNodes(canvas, scene, fonts));
+  const pathPoints = scene.pathIndexes.map((index) => getItem(circles, index));
+
+  const gesture = createCameraGesture({
+    camera,
+    viewport,
+    bounds,
+    minScale: fitScale,
+    minPanPointerCount: isInScrollView ? 2 : 1,
+    onTap: (point, scale) => {
+      const hit = findHit(scene, circles, point, scale);
+      if (hit) onPress(hit);
+    },
+  });
+
+  return (
+    <GestureDetector gesture={gesture} touchAction={isInScrollView ? 'pan-y' : 'none'}>
+      <View collapsable={false}>
+        <Canvas style={viewport}>
+          <Group transform={transform}>
+            <Picture picture={edgePicture} />
+            {pathPoints.length > 1 && (
+              <LitPath key={scene.pathIndexes.join()} points={pathPoints} />
+            )}
+            <Picture picture={nodePicture} />
+          </Group>
+          <Picture picture={labelPicture} />
+        </Canvas>
+      </View>
+    </GestureDetector>
+  );
+}
