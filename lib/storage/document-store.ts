@@ -102,7 +102,10 @@ export class DocumentStore<Schema extends object> implements DocumentReader<Sche
       try {
         const chunks = await Promise.all(keys.map((key) => this.store.getItem(key)));
         if (chunks.includes(null)) throw new Error(`A chunk of document=${name} is missing`);
-        return JSON.parse(chunks.join('')) as Schema[Name];
+        const value: unknown = JSON.parse(chunks.join(''));
+        // Callers would take it for an absent document, and overwrite it.
+        if (value === null) throw new Error(`The value of document=${name} is null`);
+        return value as Schema[Name];
       } catch (error) {
         throw new StorageError('unreadable', name, error);
       }

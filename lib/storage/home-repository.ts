@@ -27,7 +27,8 @@ function listOutdatedDigests({ finishedAt, drops }: ScanRow): `digest/${string}`
 /** Null before the first scan. Rejects with a `StorageError` for unreadable or newer data. */
 export async function loadHomeState(documents: HomeDocuments): Promise<HomeState | null> {
   const home = await documents.readDocument('home');
-  if (!home) return null;
+  if (home === null) return null;
+  if (!home.decisions || !home.memory) throw new StorageError('unreadable', 'home');
   const report = await documents.readDocument(`report/${home.latestScanId}`);
   if (!report?.scan) throw new StorageError('unreadable', `report/${home.latestScanId}`);
   return { report, decisions: home.decisions, memory: home.memory };

@@ -1,12 +1,13 @@
 import { isInRange } from '@/lib/history/time-range';
 import { indexDevices } from '@/lib/model/report-index';
 import type { ScanReport } from '@/lib/model/scan';
-import type { TimeRange } from '@/lib/model/time';
+import type { TimeRange, Timestamp } from '@/lib/model/time';
 
 import { getDayName, listDayDocuments } from './day-documents';
 import { createWrite, type HomeReader, type HomeSchema, type ScanRow } from './schema';
 
 type ScoresById = ScanRow['scoreUpdates'];
+type DropTimesById = HomeSchema['dropTimes'];
 
 export interface LoggedScan extends Omit<ScanRow, 'scoreUpdates'> {
   /** By device id. Null or absent for a device that the scan did not observe. */
@@ -30,17 +31,31 @@ function buildScoreUpdates(report: ScanReport, earlierRows: readonly ScanRow[]):
   return updates;
 }
 
-/** Each report repeats the drops of 7 days, so only those after `storedDropTimes` are new. */
-function findNewDrops(
-  report: ScanReport,
-  storedDropTimes: HomeSchema['lastDropTimes'],
-): Pick<ScanRow, 'drops'> & Pick<HomeSchema, 'lastDropTimes'> {
-  const drops = report.deviceScores.flatMap(({ deviceId, evidence }): ScanRow['drops'] =>
-    evidence.dropTimes
-      .filter((at) => at > (storedDropTimes[deviceId] ?? 0))
-      .map((at) => [deviceId, at]),
+function collectDropTimes({ deviceScores }: ScanReport): DropTimesById {
+  return Object.fromEntries(
+    deviceScores
+      .filter(({ evidence }) => evidence.dropTimes.length > 0)
+      .map(({ deviceId, evidence }) => [deviceId, evidence.dropTimes]),
   );
-  return { drops, lastDropTimes: { ...storedDropTimes, ...Object.fromEntries(drops) } };
+}
+
+/**
+ * Each report repeats the drops of 7 days, and Home Assistant's history can move a known drop to an
+ * earlier time. A drop is therefore new only when it follows the last known one.
+ */
+function findNewDrops(
+  dropTimes: DropTimesById,
+  knownDropTimes: DropTimesById,
+  now: Timestamp,
+): ScanRow['drops'] {
+  return Object.entries(dropTimes).flatMap(([deviceId, times]): ScanRow['drops'] => {
+    const knownTimes = knownDropTimes[deviceId] ?? [];
+    // A known drop lies in the future after the clock was set back.
+    const lastKnownTime = Math.max(...knownTimes.filter((at) => at <= now));
+    return times
+      .filter((at) => at > lastKnownTime && !knownTimes.includes(at))
+      .map((at) => [deviceId, at]);
+  });
 }
 
 /** The row of `report`, and the documents that append it to the log. */
@@ -51,13 +66,11 @@ export async function buildScanLogUpdate(
   const { id, finishedAt, status, homeScore, meshGrade, subGrades } = report.scan;
   const dayName = getDayName('scans/', finishedAt);
   const earlierRows = (await reader.readDocument(dayName)) ?? [];
-  const { drops, lastDropTimes } = findNewDrops(
-    report,
-    (await reader.readDocument('lastDropTimes')) ?? {},
-  );
+  const dropTimes = collectDropTimes(report);
+  const drops = findNewDrops(dropTimes, (await reader.readDocument('dropTimes')) ?? {}, finishedAt);
   const scoreUpdates = buildScoreUpdates(report, earlierRows);
   const row = { id, finishedAt, status, homeScore, meshGrade, subGrades, scoreUpdates, drops };
-  return { row, write: { lastDropTimes, ...createWrite(dayName, [...earlierRows, row]) } };
+  return { row, write: { dropTimes, ...createWrite(dayName, [...earlierRows, row]) } };
 }
 
 /** The scans that finished within `range`, oldest first. */

@@ -37,8 +37,8 @@ export interface HomeSchema {
   [name: `scans/${string}`]: ScanRow[];
   /** By UTC date. A day without changes has no document. */
   [name: `changes/${string}`]: ChangeRow[];
-  /** By device id, the latest drop that is already in a `ScanRow`. */
-  lastDropTimes: Record<string, Timestamp>;
+  /** By device id, the drops that the latest scan reported, so that the next does not log them again. */
+  dropTimes: Record<string, Timestamp[]>;
   /** By `Digest.weekStart`. */
   [name: `digest/${string}`]: Digest;
   /** Newest first. `savedCount` includes deleted snapshots, so that no id is used twice. */
