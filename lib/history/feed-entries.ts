@@ -2,6 +2,17 @@ import type { Change, ChangeKind } from '@/lib/model/change';
 import type { Timestamp } from '@/lib/model/time';
 import type { ChangeRow } from '@/lib/storage/schema';
 
+/** The order of the entries of one scan. */
+const KIND_ORDER: ChangeKind[] = [
+  'became_unreachable',
+  'recovered',
+  'grade_down',
+  'grade_up',
+  'removed',
+  'added',
+  'role_changed',
+];
+
 export type TimedChange = Change & { at: Timestamp };
 
 /**
@@ -68,10 +79,8 @@ export function buildFeedEntries(rows: readonly ChangeRow[]): FeedEntry[] {
   }
   return [...entriesById.values()].sort(
     (first, second) =>
-      second.updatedAt - first.updatedAt || Number(isOutage(second)) - Number(isOutage(first)),
+      second.updatedAt - first.updatedAt ||
+      KIND_ORDER.indexOf(first.kind) - KIND_ORDER.indexOf(second.kind) ||
+      second.startedAt - first.startedAt,
   );
-}
-
-function isOutage(entry: FeedEntry): boolean {
-  return entry.kind === 'became_unreachable';
 }

@@ -41,7 +41,9 @@ export function describeFeedEntry(
   { changes, deviceIds, recoveredIds, startedAt, updatedAt }: FeedEntry,
 ): { title: string; detail: string | null } {
   const recovery = changes.find((change) => change.kind === 'recovered');
-  if (!recovery) return { title: describeGroup(names, changes[0], deviceIds), detail: null };
+  if (!recovery || recoveredIds.length === 0) {
+    return { title: describeGroup(names, changes[0], deviceIds), detail: null };
+  }
 
   const recoveredIdSet = new Set(recoveredIds);
   const offlineIds = deviceIds.filter((id) => !recoveredIdSet.has(id));
@@ -51,7 +53,7 @@ export function describeFeedEntry(
     detail:
       offlineIds.length > 0
         ? `${formatGroup(names, offlineIds)} did not come back`
-        : `Found offline ${formatDuration(updatedAt - startedAt)} earlier`,
+        : `After about ${formatDuration(updatedAt - startedAt)}`,
   };
 }
 

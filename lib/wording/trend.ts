@@ -4,7 +4,7 @@ import { formatShortDate } from './calendar';
 import { formatCount } from './format';
 
 export function describeTrendDirection({ first, last, measuredDayCount }: TrendSummary): string {
-  if (measuredDayCount === 1) return 'One day measured so far. Scan on another day to see a trend.';
+  if (measuredDayCount === 1) return 'Scan on another day to see a trend.';
   const difference = last.score - first.score;
   const firstDate = formatShortDate(first.day);
   if (difference === 0) return `The same as on ${firstDate}.`;
@@ -15,10 +15,7 @@ export function describeTrendCoverage(
   { measuredDayCount }: TrendSummary,
   dayCount: number,
 ): string {
-  const gapDayCount = dayCount - measuredDayCount;
-  return gapDayCount === 0
-    ? 'Each point is a day’s average.'
-    : `Each point is a day’s average. ${formatCount(gapDayCount, 'day was', 'days were')} not measured.`;
+  return `Daily averages, with ${measuredDayCount} of ${dayCount} days measured.`;
 }
 
 /** What a screen reader says in place of the chart. */
