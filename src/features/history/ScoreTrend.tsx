@@ -1,7 +1,10 @@
 import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
 
 import { gradeScore } from '@/lib/analysis/scoring/grade-scale';
 import { loadTrend, summarizeTrend, TREND_DAY_COUNTS, type TrendPoint } from '@/lib/history/trend';
+import type { Timestamp } from '@/lib/model/time';
+import { formatDayHeading } from '@/lib/wording/calendar';
 import { NOT_MEASURED } from '@/lib/wording/format';
 import { describeTrendCoverage, describeTrendDirection } from '@/lib/wording/trend';
 import { AppText } from '@/src/components/ui/AppText';
@@ -9,6 +12,7 @@ import { EmptyState } from '@/src/components/ui/EmptyState';
 import { type Figure, FigureRow } from '@/src/components/ui/FigureRow';
 import { SegmentedControl } from '@/src/components/ui/SegmentedControl';
 import { colors, getGradeColor } from '@/src/design-system/colors';
+import { useNow } from '@/src/hooks/use-now';
 
 import { QueryResult } from './QueryResult';
 import { TrendChart } from './TrendChart';
@@ -21,6 +25,8 @@ function createScoreFigure(label: string, score: number): Figure {
 }
 
 function TrendDetails({ points }: { points: TrendPoint[] }): ReactNode {
+  const now = useNow();
+  const [selectedDay, setSelectedDay] = useState<Timestamp | null>(null);
   const summary = summarizeTrend(points);
   if (!summary) {
     return (
@@ -32,10 +38,19 @@ function TrendDetails({ points }: { points: TrendPoint[] }): ReactNode {
       />
     );
   }
+  const selectedPoint = points.find(({ day }) => day === selectedDay) ?? summary.last;
   return (
     <>
-      <AppText>{describeTrendDirection(summary)}</AppText>
-      <TrendChart points={points} summary={summary} />
+      <View testID="trend-readout">
+        <AppText variant="caption">{formatDayHeading(selectedPoint.day, now)}</AppText>
+        <AppText variant="figure">{selectedPoint.score ?? NOT_MEASURED}</AppText>
+      </View>
+      <TrendChart
+        points={points}
+        summary={summary}
+        selectedPoint={selectedPoint}
+        onSelect={({ day }) => setSelectedDay(day)}
+      />
       <FigureRow
         figures={[
           createScoreFigure('Worst day', summary.lowest.score),
@@ -43,7 +58,9 @@ function TrendDetails({ points }: { points: TrendPoint[] }): ReactNode {
           createScoreFigure('Best day', summary.highestScore),
         ]}
       />
-      <AppText variant="detail">{describeTrendCoverage(summary, points.length)}</AppText>
+      <AppText variant="detail">
+        {describeTrendDirection(summary)} {describeTrendCoverage(summary, points.length)}
+      </AppText>
     </>
   );
 }

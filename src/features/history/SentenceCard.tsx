@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { DeviceSentence } from '@/lib/wording/comparison';
 import { AppText } from '@/src/components/ui/AppText';
 import { Card } from '@/src/components/ui/Card';
+import { colors } from '@/src/design-system/colors';
 import { layout } from '@/src/design-system/layout';
 import { spacing } from '@/src/design-system/spacing';
 
@@ -31,7 +32,7 @@ export function SentenceCard({
   if (sentences.length === 0 && emptyText === undefined) return null;
   return (
     <Card testID={testID} style={styles.card}>
-      <View style={layout.row}>
+      <View style={[layout.row, styles.header]}>
         <SentenceIcon {...appearance} />
         <AppText variant="cardTitle" role="heading" style={layout.fill}>
           {title}
@@ -41,7 +42,9 @@ export function SentenceCard({
       <PagedRows
         items={sentences}
         renderRow={({ text, detail, deviceId }, index) => (
-          <SentenceRow key={index} text={text} detail={detail} onPress={getDeviceLink(deviceId)} />
+          <View key={index} style={styles.row}>
+            <SentenceRow text={text} detail={detail} onPress={getDeviceLink(deviceId)} />
+          </View>
         )}
       />
     </Card>
@@ -50,4 +53,10 @@ export function SentenceCard({
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
+  header: { paddingBottom: spacing.xs },
+  row: {
+    borderTopColor: colors.divider,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    paddingTop: spacing.sm,
+  },
 });

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type GestureResponderEvent, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
 
 import { gradeScore } from '@/lib/analysis/scoring/grade-scale';
@@ -27,15 +27,28 @@ function getAxisSpan(lowestScore: number): number {
 interface TrendChartProps {
   points: readonly TrendPoint[];
   summary: TrendSummary;
+  selectedPoint: TrendPoint;
+  onSelect: (point: TrendPoint) => void;
 }
 
-export function TrendChart({ points, summary }: TrendChartProps): ReactNode {
+export function TrendChart({
+  points,
+  summary,
+  selectedPoint,
+  onSelect,
+}: TrendChartProps): ReactNode {
   const [width, setWidth] = useState(0);
   const labelWidth = AXIS_LABEL_WIDTH * useWindowDimensions().fontScale;
   const plotWidth = width - labelWidth;
   const pointSpacing = (plotWidth - 2 * spacing.sm) / (points.length - 1);
   const axisSpan = getAxisSpan(summary.lowest.score);
   const labelledPoints = [points[0], points[Math.floor(points.length / 2)], points.at(-1)];
+  const firstPointX = labelWidth + spacing.sm;
+
+  const selectTouchedPoint = ({ nativeEvent }: GestureResponderEvent): void => {
+    const point = points[Math.round((nativeEvent.locationX - firstPointX) / pointSpacing)];
+    if (point) onSelect(point);
+  };
   return (
     <View
       accessible
@@ -43,8 +56,18 @@ export function TrendChart({ points, summary }: TrendChartProps): ReactNode {
       aria-label={describeTrendChart(summary)}
       testID="trend-chart"
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      onStartShouldSetResponder={() => true}
+      onResponderGrant={selectTouchedPoint}
+      onResponderMove={selectTouchedPoint}
+      style={styles.chart}
     >
       <View aria-hidden style={styles.plot}>
+        <View
+          style={[
+            styles.cursor,
+            { left: firstPointX + points.indexOf(selectedPoint) * pointSpacing },
+          ]}
+        />
         {width > 0 && (
           <LineChart
             // The chart keeps its paths in state, and would draw the old ones for a frame.
@@ -64,6 +87,8 @@ export function TrendChart({ points, summary }: TrendChartProps): ReactNode {
             yAxisOffset={MAX_SCORE - axisSpan}
             maxValue={axisSpan}
             noOfSections={SECTION_COUNT}
+            // The chart reads a gap as 0, and would extend the axis down to it.
+            noOfSectionsBelowXAxis={0}
             showFractionalValues={false}
             color={applyOpacity(colors.accent, 0.6)}
             thickness={2}
@@ -93,5 +118,14 @@ export function TrendChart({ points, summary }: TrendChartProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  plot: { height: CHART_HEIGHT + spacing.xl, pointerEvents: 'none' },
+  // `locationX` is relative to the touched view, so no child may be touched.
+  chart: { pointerEvents: 'box-only', userSelect: 'none' },
+  plot: { height: CHART_HEIGHT + spacing.xl },
+  cursor: {
+    position: 'absolute',
+    top: spacing.sm,
+    width: 1,
+    height: CHART_HEIGHT,
+    backgroundColor: colors.unknown,
+  },
 });

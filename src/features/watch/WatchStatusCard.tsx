@@ -41,7 +41,7 @@ export function WatchStatusCard({ log, isActive, onToggle }: WatchStatusCardProp
         <EmptyState
           icon="eye"
           color={colors.information}
-          title="Catch a fault that comes and goes"
+          title="Catch a passing fault"
           message="Watch checks your home once a minute while this screen is open. It wakes no battery device, and saves only what changes."
         />
       )}
@@ -54,7 +54,7 @@ export function WatchStatusCard({ log, isActive, onToggle }: WatchStatusCardProp
               value: roundsWithChanges.length,
               color: roundsWithChanges.length > 0 ? colors.caution : undefined,
             },
-            { label: 'Last tried', value: formatTimeOfDay(lastRound.at) },
+            { label: 'Last check', value: formatTimeOfDay(lastRound.at) },
           ]}
         />
       )}
