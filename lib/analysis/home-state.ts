@@ -12,7 +12,7 @@ export interface HomeMemory {
   scanCount: number;
   assignedDeviceCount: number;
   matches: RecordMatch[];
-  /** Serial keys of nodes that were reachable at the same time, which are therefore no twins. */
+  /** Source and serial key of nodes that were reachable together, and so are no twins. */
   concurrentKeys: string[];
   histories: DeviceHistory[];
   linkMemory: LinkMemory;

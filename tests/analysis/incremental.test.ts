@@ -93,7 +93,7 @@ describe('a rescan', () => {
         }
       },
     );
-    await fc.assert(property, { seed: 1, numRuns: Number(process.env.ZZ ?? 150) });
+    await fc.assert(property, { seed: 1, numRuns: 150 });
   });
 
   it('matches and links only the device that changed', async () => {

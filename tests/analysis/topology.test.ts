@@ -55,7 +55,11 @@ describe('routes', () => {
   });
 
   it("finds a REED's parent by its RLOC16, not among the routers that it hears", async () => {
-    const thread = { Reed: { role: 'reed', rloc16: 0x0401 }, B: { neighbors: null } } as const;
+    const thread = {
+      Reed: { role: 'reed', rloc16: 0x0401 },
+      A: { rloc16: 0x0400 },
+      B: { neighbors: null },
+    } as const;
     expect(await findPathNames('Reed', 'Hub-A B-Reed', { thread })).toEqual(['Reed', 'A', 'Hub']);
   });
 

@@ -83,7 +83,7 @@ export function matchByKeys(
     clusters.joinMembers(holders.map((record) => record.id));
     if (!key.startsWith(SERIAL_KEY_PREFIX)) continue;
     for (const nodes of listSameScopeHolders(holders)) {
-      const survivor = findSurvivingTwin(nodes, key, context);
+      const survivor = findSurvivingTwin(nodes, `${nodes[0]?.source}:${key}`, context);
       for (const node of nodes) {
         if (!survivor || node === survivor || areKeptApart(decisions, node.id, survivor.id))
           continue;

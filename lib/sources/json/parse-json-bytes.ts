@@ -74,7 +74,7 @@ export async function parseJsonBytes(
       : new SourceError({ code: classifyFailure(error) });
   });
   // The library accepts text that stops right after a bracket.
-  if (isRootOpen()) throw new SourceError({ code: 'file_truncated' });
+  if (parserState?.rootValuesCount === 0) throw new SourceError({ code: 'file_truncated' });
   await assertNestingLimit(value, checkpoint);
   return { value, rounded: quoter.isRounded };
 }
