@@ -13,7 +13,7 @@ export interface AssistantRequest {
 
 export interface AssistantReply {
   text: string;
-  /** The device ids of the prompt on which the reply draws. */
+  /** The prompt's tags of the devices on which the reply draws. */
   citedDeviceIds: string[];
 }
 
@@ -23,11 +23,22 @@ export interface AssistantEngine {
   generateReply: (request: AssistantRequest, signal: AbortSignal) => Promise<AssistantReply>;
 }
 
-export interface AssistantMessage {
-  id: string;
-  scanId: string | null;
-  role: 'user' | 'assistant';
+/** Why the plain facts are shown in place of the model's reply. */
+export type FallbackReason = 'rejected' | 'timeout' | 'failed';
+
+export interface MessageContent {
   text: string;
   usesHomeData: boolean;
   citedDeviceIds: string[];
+  /** The facts behind a reply that the model worded. */
+  factsText?: string;
+  /** The model saw only the start of a list. */
+  hasCutList?: boolean;
+  fallbackReason?: FallbackReason;
+}
+
+export interface AssistantMessage extends MessageContent {
+  id: string;
+  scanId: string | null;
+  role: 'user' | 'assistant';
 }

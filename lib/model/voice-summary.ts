@@ -26,6 +26,7 @@ export interface VoiceSummary {
   devices: AutomationDevice[];
 }
 
+/** Calls take effect in the order in which they are made. */
 export interface VoiceSummaryStore {
   writeSummary: (summary: VoiceSummary) => Promise<void>;
   removeSummary: () => Promise<void>;
