@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 import type { AssistantEngine } from '@/lib/model/assistant';
 import type { Services } from '@/lib/model/services';
 import { assertNotAborted, raceWithAbort } from '@/lib/util/cancellation';
@@ -30,11 +32,13 @@ export function createAssistantServices(
   bridge: AssistantBridge | null,
 ): Pick<Services, 'assistant' | 'voiceSummary'> {
   if (!bridge) return { assistant: UNSUPPORTED_ENGINE, voiceSummary: null };
+  // A write that is under way must not land after a later removal.
+  const enqueue = pLimit(1);
   return {
     assistant: createEngine(bridge),
     voiceSummary: {
-      writeSummary: (summary) => bridge.writeSummary(JSON.stringify(summary)),
-      removeSummary: () => bridge.removeSummary(),
+      writeSummary: (summary) => enqueue(() => bridge.writeSummary(JSON.stringify(summary))),
+      removeSummary: () => enqueue(() => bridge.removeSummary()),
     },
   };
 }
