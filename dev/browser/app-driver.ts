@@ -27,8 +27,9 @@ export class AppDriver {
     });
   }
 
-  async launchAndScan(controls: Controls = {}): Promise<void> {
+  async launchAndScan(controls: Controls = {}, homeAssistantUrl?: string): Promise<void> {
     await this.launch(controls);
+    if (homeAssistantUrl) await this.connectHomeAssistant(homeAssistantUrl);
     await this.press('Start first scan');
     await this.waitForHome();
   }

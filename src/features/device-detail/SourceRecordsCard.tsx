@@ -15,15 +15,20 @@ import type { DeviceInReport } from '@/src/hooks/use-device';
 import { useAppNavigation } from '@/src/navigation/routes';
 import { useDialogStore } from '@/src/store/dialog-store';
 import { useIsReadOnly } from '@/src/store/home-store';
+import { useSetting } from '@/src/store/settings-store';
 
 import { useMatchDecisions } from '../matching/use-match-decisions';
 
 function SourceRecordRow({ record }: { record: SourceRecord }): ReactNode {
+  const [localOnly] = useSetting('localOnly');
+  const isReadOnly = useIsReadOnly();
+  // Local-only mode marks them at once, without waiting for the next scan.
+  const isStale = record.stale || (localOnly && !isReadOnly && record.channel === 'home_assistant');
   return (
     <View testID="source-record">
       <View style={[layout.wrappingRow, layout.spread]}>
         <AppText variant="strong">{SOURCE_LABELS[record.channel]}</AppText>
-        {record.stale && <Pill label="Stale" color={colors.caution} />}
+        {isStale && <Pill label="Stale" color={colors.caution} />}
         {record.leftover && <Pill label="Leftover pairing" />}
         <Pill
           label={describeMatch(record)}
