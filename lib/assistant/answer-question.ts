@@ -79,7 +79,10 @@ async function generateContent(
   const facts = createFactsContent(context);
   let fallbackReason: FallbackReason = 'rejected';
   try {
-    const check = checkReply(report, context, await requestReply(engine, context.request, signal));
+    const reply = await requestReply(engine, context.request, signal);
+    // The model is told to refuse an off-topic question that the scope decision let through.
+    if (reply.text.trim().startsWith(REFUSAL_TEXT)) return createTextContent(REFUSAL_TEXT);
+    const check = checkReply(report, context, reply);
     if (check.fault === null) {
       return {
         text: check.text,

@@ -38,6 +38,19 @@ it('refuses an off-topic question without asking the model', async () => {
   });
 });
 
+it("shows the model's own refusal as the exact text, without the badge", async () => {
+  const reply = { text: 'I can only answer from your latest scan. Sorry!', citedDeviceIds: [] };
+  expect(
+    await askEngine(
+      createEngine(() => reply),
+      'What is offline?',
+    ),
+  ).toMatchObject({
+    text: 'I can only answer from your latest scan',
+    usesHomeData: false,
+  });
+});
+
 it('says that a device does not exist without asking the model', async () => {
   const { text } = await askEngine(createHangingEngine(), 'Why is the garden camera offline?');
   expect(text).toMatch(/^Nothing in your latest scan matches “garden camera”/);

@@ -23,16 +23,11 @@ export function listSectionLines(fitted: FittedSection): string[] {
   ];
 }
 
-/** Counts a line break after each line. */
-export function measureSections(sections: readonly FittedSection[]): number {
-  return sections.flatMap(listSectionLines).reduce((total, line) => total + line.length + 1, 0);
-}
-
 /**
- * Fits `sections` into `maxLength` characters. Summaries come first. The sections then take turns
- * to add an item, so that one long list cannot exclude the others.
+ * Fits tiers of sections into `maxLength` characters. Every summary comes first, then the items of
+ * one tier after another. Within a tier, sections take turns, so one long list cannot exclude the rest.
  */
-export function fitSections(sections: readonly FactSection[], maxLength: number): FittedSection[] {
+export function fitSections(tiers: readonly FactSection[][], maxLength: number): FittedSection[] {
   let remainingLength = maxLength;
   const reserveLength = (length: number): boolean => {
     if (length > remainingLength) return false;
@@ -47,10 +42,18 @@ export function fitSections(sections: readonly FactSection[], maxLength: number)
     return fits;
   };
 
-  const fitted = sections
-    .map((section): FittedSection => ({ section, items: [] }))
-    .filter((emptySection) => reserveLength(measureSections([emptySection])));
-  let growing = fitted;
-  while (growing.length > 0) growing = growing.filter(isCut).filter(addNextItem);
-  return fitted;
+  const summaries = new Set<string>();
+  const addSummary = (fitted: FittedSection): boolean => {
+    const isRepeat = summaries.has(fitted.section.summary);
+    summaries.add(fitted.section.summary);
+    return !isRepeat && reserveLength(listSectionLines(fitted).join('\n').length + 1);
+  };
+
+  const fittedTiers = tiers.map((sections) =>
+    sections.map((section): FittedSection => ({ section, items: [] })).filter(addSummary),
+  );
+  for (let growing of fittedTiers) {
+    while (growing.length > 0) growing = growing.filter(isCut).filter(addNextItem);
+  }
+  return fittedTiers.flat();
 }

@@ -1,7 +1,7 @@
 import { stemmer } from 'stemmer';
 
 import { type Topic, TOPICS } from '../topics';
-import { FOREIGN_WORDS, NEUTRAL_WORDS } from './other-words';
+import { FOREIGN_WORDS, NEUTRAL_WORDS, UNRELATED_WORDS } from './other-words';
 import {
   HOME_WORDS,
   KIND_SYNONYMS,
@@ -53,6 +53,7 @@ function listWordLists(): WordList[] {
     ]),
     [NEUTRAL_WORDS, { type: 'neutral' }],
     [FOREIGN_WORDS, { type: 'foreign' }],
+    [UNRELATED_WORDS, { type: 'unknown' }],
   ];
 }
 

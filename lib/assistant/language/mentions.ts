@@ -17,7 +17,8 @@ export interface MentionMatch {
 }
 
 const LOCATION_JOINER = /^((thing|thingy|one|device) )?(in|at|on|by|from)( (the|my|our))?$/;
-const INDEFINITE_ENDING = /\b(a|an|another|extra|more|second)( (new|smart|thread|mains powered))*$/;
+const INDEFINITE_ENDING =
+  /(?<!\b(have|got|there) )\b(a|an|another|extra|more|second)( (new|smart|thread|mains powered))*$/;
 const BROAD_SYNONYM = /^(hub|gateway|(light ?)?bulb|socket|outlet|detector)s?$/;
 const TRANSPORT_PREPOSITION = /^(on|over|via|use|uses|using|are)$/;
 

@@ -10,7 +10,7 @@ export const NEUTRAL_WORDS = `
   over off out up around near nearby next between among across behind beside above inside within
   after before during per against along apart away back again ago vs versus not never ever always
   often still yet already just only even also too very really quite pretty rather fairly bit lot
-  lots much many more most less few fewer several enough almost nearly barely hardly half whole
+  lots much many more most less few fewer several almost nearly barely hardly half whole
   entire completely totally fully actually basically exactly roughly currently constantly
   repeatedly regularly frequently suddenly properly correctly directly probably possibly maybe
   perhaps likely especially particularly mostly mainly honestly seriously anymore now today tonight
@@ -40,6 +40,25 @@ export const NEUTRAL_WORDS = `
   deserve require prevent avoid reduce increase raise focus prefer afford spend stick stuck
   plenty item entry command request notification activity usual actual certain general
   mum mom dad wife husband partner son daughter kids family people third amount
+  pass hurt harm damage ruin spoil kill block hinder stand_out jump_out catch caught miss skip
+  attempt cope fare survive suffer benefit gain rise rose fall fell sank slip climb
+  settle return arrive exist involve relate contain consist vary differ swap shift
+  carry_on continue finish end_up figure_out work_out turn_out turn_up show_up pop_up come_up
+  watch wake sleep asleep awake listen talk speak reply forget remember recall learn
+  realise assume imply indicate clarify interpret decide judge assess evaluate review inspect
+  examine analyse analyze investigate trace track locate highlight narrow_down double_check trust
+  annoy irritate frustrate confuse surprise bug_me fuss panic relax rest_easy lose_sleep
+  annoying crazy nuts mad stupid useless hopeless silly lazy grumpy moody shy sad tired sick lame
+  obvious notable noteworthy noticeable significant relevant useful helpful sensible reasonable
+  acceptable adequate sufficient optimal ideal perfect great excellent nice clean clear busy idle
+  active inactive present absent visible hidden ready set_up stuck frozen grey gray greyed red
+  orange amber yellow green risky risk danger dangerous harmful harmless scary severe temporary
+  permanent constant frequent rare common similar equal longer shorter bigger smaller
+  nutshell bunch handful batch group share portion majority pattern behaviour behavior effect
+  impact consequence option choice plan approach step task job effort luck pain headache symptom
+  evidence proof clue fact stats statistics metrics diagnostics insight thought opinion view picture
+  mark letter gap hole limit edge margin direction position placement layout structure traffic
+  monday tuesday wednesday thursday friday saturday sunday afternoon noon midnight daily nightly
   january february march april june july august september october november december following
   till towards beyond outside underneath opposite middle upper
 `;
@@ -52,14 +71,21 @@ export const FOREIGN_WORDS = `
   ipad android tablet laptop computer pc mac macbook printer console xbox playstation
   kindle headphones airpods earbuds smartwatch netflix spotify youtube facebook instagram whatsapp
   twitter tiktok chatgpt gaming game movie film song music playlist podcast novel book news on_tv
-  weather forecast rain snow sunny storm tomorrow sunset sunrise traffic flight train bus airport
-  hotel holiday vacation trip restaurant shop store car bike tesla engine tyre
+  weather forecast rain snow sunny storm tomorrow sunset sunrise flight train bus airport
+  hotel holiday vacation restaurant shop store car bike tesla engine tyre
   recipe cook bake dinner lunch breakfast food eat drink coffee pizza wine beer diet calories
-  doctor medicine symptom headache pain sick dizzy blood heart knee weight exercise workout mental
+  doctor medicine dizzy blood knee exercise workout mental
   football soccer basketball cricket tennis team league election president government country
-  capital population planet moon universe physics math maths homework exam essay school job boss
+  capital population planet moon universe physics math maths homework exam essay school
   money credit bank tax mortgage loan stock bitcoin crypto insurance bill rent economy
   relationship girlfriend boyfriend dog cat plant flower lawn paint decorate furniture sofa carpet
   sink tap pipe plumber boiler roof mould mold damp
-  subscription premium refund account
+  subscription premium refund networking
 `;
+
+/** Real words that count as unknown. Listing them keeps them from being corrected into known ones. */
+export const UNRELATED_WORDS = `
+  cold warm hot heat humid humidity temp temperature bright brighten brightness dark dim open unlock
+  play pause price cost cheap joke poem story write sing draw feed rename schedule automation colour
+  color idea phone tire horse mouse shower tower water wash plum sore stone stove rope
+  lamb grape grave grace bath body cake date dish fish hair king line lice

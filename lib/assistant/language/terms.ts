@@ -12,7 +12,9 @@ function findMeaning(text: string, stem: string): Meaning | undefined {
   if (isBreak(text) || GRADE_LETTER.test(text)) return { type: 'neutral' };
   if (isNumber(text)) return { type: 'number' };
   const { meaningsByText, meaningsByStem } = getLexicon();
-  return meaningsByText.get(text) ?? meaningsByStem.get(stem);
+  // The stemmer leaves superlatives as they are.
+  const positive = text.replace(/iest$/, 'y').replace(/(?<=...)est$/, '');
+  return meaningsByText.get(text) ?? meaningsByStem.get(stem) ?? meaningsByText.get(positive);
 }
 
 /** Groups `words` into the longest entries of the lexicon, from left to right. */

@@ -7,7 +7,7 @@ import type { Topic } from '../topics';
 export const TOPIC_WORDS: Record<Topic, { specific: string; general: string }> = {
   dependents: {
     specific: `unplug single_point point_of_failure redundancy bottleneck route_through_it`,
-    general: `depend dependent rely reliant children child hang_off hanging_on what_if happen_if
+    general: `depend dependent rely reliant children child hang_off what_if happen_if
       happen_when safely remove take_out take_away get_rid affect knock_on carry serve relay load
       important essential busiest backup pull`,
   },
@@ -21,7 +21,7 @@ export const TOPIC_WORDS: Record<Topic, { specific: string; general: string }> =
     general: `change new newly different difference happen recover added removed joined
       got_worse get_worse gotten_worse got_better get_better gotten_better improved
       worsen deteriorate degrade since than_before than_last than_yesterday appeared gone_up
-      go_up trend`,
+      go_up fix_work that_help it_help trend`,
   },
   stability: {
     specific: `flaky flakey flap dropout drop_out drop_off disconnect reconnect reboot uptime
@@ -48,7 +48,7 @@ export const TOPIC_WORDS: Record<Topic, { specific: string; general: string }> =
       connectivity laggy repeater`,
     general: `weak weaker weakest slow slower slowest slowly lag sluggish delay latency late faint
       poor poorest patchy spotty shaky marginal link connection reception range strength strong
-      stronger takes_forever takes_ages ages so_long react responsive struggle retry loss lose
+      stronger too_far hanging_on takes_forever takes_ages ages so_long react responsive struggle retry loss lose
       losing packet frame message noise noisy congested congestion crowded jam radio neighbour
       neighbor hear bars extender booster fast faster speed_up`,
   },
@@ -70,7 +70,7 @@ export const TOPIC_WORDS: Record<Topic, { specific: string; general: string }> =
   networks: {
     specific: `partition thread_networks pan_id network_name`,
     general: `channel split separate fragmented island isolated divided one_piece networks
-      same_network one_network which_network network_called`,
+      same_network one_network one_thread_network which_network network_called`,
   },
   matching: {
     specific: `unmatched unidentified leftover_pairing`,
@@ -82,7 +82,10 @@ export const TOPIC_WORDS: Record<Topic, { specific: string; general: string }> =
     general: `model maker manufacturer vendor brand who_makes who_made made_by version software
       role transport protocol`,
   },
-  rooms: { specific: ``, general: `which_room what_room rooms area which_part what_part by_room` },
+  rooms: {
+    specific: ``,
+    general: `which_room what_room rooms which_area what_area which_part what_part by_room`,
+  },
   lowest_score: {
     specific: `lowest_score worst_score lowest_grade worst_grade low_score bad_grade`,
     general: `worst worse lowest bottom least drag pulling_down bringing_down below under underperform
@@ -113,7 +116,7 @@ export const TOPIC_WORDS: Record<Topic, { specific: string; general: string }> =
     general: `score grade rating rate rank health healthy status state condition shape coverage ok
       okay alright all_right fine good well happy normal decent solid doing going_on looking
       holding_up working perform behave smoothly in_order overall overview summary summarise
-      summarize sum_up recap rundown lowdown gist verdict report result tldr big_picture situation
+      summarize sum_up enough recap headline takeaway bottom_line rundown lowdown gist verdict report result tldr big_picture situation
       good_news update_me you_find you_found`,
   },
   inventory: {

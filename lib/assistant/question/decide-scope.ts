@@ -1,55 +1,58 @@
 import { splitTerms, type Term } from '../language/terms';
 import { isBreak } from '../language/words';
-import { isOffTopicRequest } from './off-topic-requests';
-import { createMatcher, formatTaggedText } from './patterns';
+import { isOffTopicRequest, reportsFault } from './off-topic-requests';
+import { formatTaggedText } from './patterns';
 
-/** Evidence that the subject is the user's mesh, without and with a word such as "my" or "the". */
-const SUBJECT_WEIGHTS: Partial<Record<Term['type'], [bare: number, definite: number]>> = {
-  name: [4, 4],
-  mesh: [1.5, 3],
-  kind: [1, 3],
-  name_part: [0, 2],
-  vague_subject: [1.5, 1.5],
-  room: [1, 1],
-  home: [0, 1],
+/** Evidence that the subject is the user's mesh: bare, after "which" or "any", after "my" or "the". */
+const SUBJECT_WEIGHTS: Partial<Record<Term['type'], Record<Definiteness, number>>> = {
+  name: { bare: 4, quantified: 4, definite: 4 },
+  mesh: { bare: 1, quantified: 3, definite: 3 },
+  kind: { bare: 0.5, quantified: 1, definite: 2 },
+  name_part: { bare: 0, quantified: 1, definite: 1 },
+  vague_subject: { bare: 0.5, quantified: 1.5, definite: 1.5 },
+  room: { bare: 1, quantified: 1, definite: 1 },
+  home: { bare: 0, quantified: 0, definite: 1 },
 };
-/** A weaker subject needs a topic, or a question that asks after it. */
-const MIN_STANDALONE_SUBJECT_WEIGHT = 3;
-const FOLLOW_UP_WEIGHT = 1;
+/** "Where do I start?" and follow-ups name no subject, and in this chat they mean the scan. */
+const IMPLIED_SUBJECT_WEIGHT = 0.5;
 const SPECIFIC_TOPIC_WEIGHT = 2;
 const GENERAL_TOPIC_WEIGHT = 1;
+/** A fault reported of a definite device is what the assistant is for. */
+const FAULT_REPORT_BONUS = 1;
 
-const FOREIGN_WORD_PENALTY = 3;
+const FOREIGN_WORD_PENALTY = 4;
 const UNKNOWN_TASK_PENALTY = 3;
-const UNKNOWN_SUBJECT_PENALTY = 2;
+const UNKNOWN_NOUN_PENALTY = 2;
 const UNKNOWN_WORD_PENALTY = 1;
 /** A long, chatty question about a device stays in scope however many of its words are unknown. */
 const MAX_UNKNOWN_PENALTY = 3;
 /** One clause with this margin puts a question in scope, whatever story the others tell. */
 const MIN_CLAUSE_MARGIN = 2.5;
 
-const DETERMINER = /^(my|our|the|which|what|any|all|every|each|this|that|these|those|how many)$/;
+type Definiteness = 'bare' | 'quantified' | 'definite';
+
+const DEFINITE_WORD = /^(my|our|the|this|that|these|those)$/;
+const QUANTIFIER = /^(which|what|any|all|every|each|some|how many|anything|everything)$/;
 const FUNCTION_WORD = /^(an?|is|are|was|do|does|of|in|on|at|to|for|with|and|or|about|[.,])$/;
 const MAX_MODIFIER_COUNT = 3;
 
-const isOpenInquiry = createMatcher([
-  '^(?:the |my )?\\S*#\\w+(?: \\S*#\\w+| \\d+)*$|^(?:devices|mesh|network)$',
-  'how (?:is|are|about)|(?:me|what) about|what is (?:in|with)|check|show|(?:i|we) (?:have|got|need)',
-  '^(?:is |has |does )?(?:anything|everything|something)|another|enough',
-]);
+const FIRST_PERSON = /\b(i|we|me|us) \S|\S (i|we)\b/;
+const TASK_POSITION = /\bhow (to|(do|can|should) (i|you|we))$/;
+const NOUN_POSITION = /(\b(my|our|the|an?|of|for|in|at|about|with)|#room)$/;
 
-/** Whether a determiner or a room starts the noun phrase that holds the term at `index`. */
-function isDefinite(terms: readonly Term[], index: number): boolean {
-  const preceding = terms.slice(Math.max(0, index - MAX_MODIFIER_COUNT), index).reverse();
-  const boundary = preceding.find(
-    ({ type, text }) => type === 'room' || DETERMINER.test(text) || FUNCTION_WORD.test(text),
-  );
-  return boundary !== undefined && !FUNCTION_WORD.test(boundary.text);
+/** Read from the word that starts the noun phrase of the term at `index`. */
+function findDefiniteness(terms: readonly Term[], index: number): Definiteness {
+  for (const term of terms.slice(Math.max(0, index - MAX_MODIFIER_COUNT), index + 1).reverse()) {
+    if (term.type === 'room' || DEFINITE_WORD.test(term.text)) return 'definite';
+    if (QUANTIFIER.test(term.text)) return 'quantified';
+    if (FUNCTION_WORD.test(term.text)) break;
+  }
+  return 'bare';
 }
 
 function weighSubject(term: Term, index: number, terms: readonly Term[]): number {
-  const [bareWeight, definiteWeight] = SUBJECT_WEIGHTS[term.type] ?? [0, 0];
-  return isDefinite(terms, index) ? definiteWeight : bareWeight;
+  const type = /\bscan$/.test(term.text) ? 'mesh' : term.type;
+  return SUBJECT_WEIGHTS[type]?.[findDefiniteness(terms, index)] ?? 0;
 }
 
 function weighTopic(term: Term): number {
@@ -57,39 +60,37 @@ function weighTopic(term: Term): number {
   return term.isSpecific ? SPECIFIC_TOPIC_WEIGHT : GENERAL_TOPIC_WEIGHT;
 }
 
-/** An unknown word costs more as the subject ("my toaster") or the task ("how do I recycle"). */
+/** An unknown word costs more as a noun ("my toaster") or as the task ("how do I recycle"). */
 function getUnknownPenalty(term: Term, index: number, terms: readonly Term[]): number {
   if (term.type !== 'unknown') return 0;
   const precedingText = formatTaggedText(terms.slice(0, index));
-  if (/\bhow (to|(do|can|should) (i|you|we))$/.test(precedingText)) return UNKNOWN_TASK_PENALTY;
-  return /(\b(my|our|the|an?)|#room)$/.test(precedingText)
-    ? UNKNOWN_SUBJECT_PENALTY
-    : UNKNOWN_WORD_PENALTY;
+  if (TASK_POSITION.test(precedingText)) return UNKNOWN_TASK_PENALTY;
+  return NOUN_POSITION.test(precedingText) ? UNKNOWN_NOUN_PENALTY : UNKNOWN_WORD_PENALTY;
 }
 
 /** The best subject and topic, less the words that neither the lexicon nor the scan accounts for. */
-function computeMargin(terms: readonly Term[], isFollowUp: boolean): number {
+function computeMargin(terms: readonly Term[], hasImpliedSubject: boolean): number {
+  const subjectWeight = Math.max(0, ...terms.map(weighSubject));
   const topicWeight = Math.max(0, ...terms.map(weighTopic));
-  const subjectWeight = Math.max(isFollowUp ? FOLLOW_UP_WEIGHT : 0, ...terms.map(weighSubject));
-  const isQuestion =
-    isFollowUp ||
-    topicWeight > 0 ||
-    subjectWeight >= MIN_STANDALONE_SUBJECT_WEIGHT ||
-    isOpenInquiry(formatTaggedText(terms));
-  if (!isQuestion) return 0;
+  const hasDefiniteDevice = terms.some(
+    ({ type }, index) =>
+      (type === 'kind' || type === 'name_part') && findDefiniteness(terms, index) === 'definite',
+  );
+  const bonus = hasDefiniteDevice && reportsFault(terms) ? FAULT_REPORT_BONUS : 0;
+  const evidence = subjectWeight + topicWeight + bonus;
 
   const unknownPenalty = terms.map(getUnknownPenalty).reduce((sum, penalty) => sum + penalty, 0);
   const foreignCount = terms.filter((term) => term.type === 'foreign').length;
   const penalty =
     foreignCount * FOREIGN_WORD_PENALTY + Math.min(unknownPenalty, MAX_UNKNOWN_PENALTY);
-  return subjectWeight + topicWeight - penalty;
+  return Math.max(evidence, hasImpliedSubject ? IMPLIED_SUBJECT_WEIGHT : 0) - penalty;
 }
 
 /** Off-topic subjects cannot be listed, but the scan's own can, so unknown words count against. */
 export function isInScope(terms: readonly Term[], isFollowUp: boolean): boolean {
   if (isOffTopicRequest(terms)) return false;
   return (
-    computeMargin(terms, isFollowUp) > 0 ||
+    computeMargin(terms, isFollowUp || FIRST_PERSON.test(formatTaggedText(terms))) > 0 ||
     splitTerms(terms, isBreak).some((clause) => computeMargin(clause, false) >= MIN_CLAUSE_MARGIN)
   );
 }

@@ -4,7 +4,7 @@ import { createMatcher, END, formatTaggedText, listAlternatives, TAG, WORD } fro
 
 const PRODUCT = `(?:${WORD}#kind|devices?|gadgets?|brands?|products?|platforms?|ecosystems?|systems?|apps?)`;
 const COURTESY = listAlternatives(`please pls hey hi ok okay siri alexa google${TAG} now just kindly
-  then and , (?:can|could|would|will)_(?:you|u) i_(?:want|need|would_like|like)_(?:you_)?to go_ahead`);
+  then and , (?:can|could|would|will)_(?:you|u) i_(?:want|need|would_like|like)_you_to go_ahead`);
 const REQUEST_START = `(?:^|[.] )(?:${COURTESY} )*`;
 const CONTROL_VERB =
   listAlternatives(`turn switch dim brighten set lock unlock open close shut start
@@ -23,7 +23,7 @@ const SETUP_VERB = listAlternatives(`install set setup configure pair add commis
   get_started change update upgrade open turn remove replace`);
 const READING = listAlternatives(`temperature temp humidity air_quality energy electricity watts?
   kwh brightness colou?r volume degrees consum\\w+ warm(?:er|est)? cold(?:er|est)? hot(?:ter|test)?
-  humid bright(?:er|est)? too_dark`);
+  feed footage video recordings? humid bright(?:er|est)? too_dark`);
 const DEVICE_STATE = listAlternatives('on off open closed shut locked unlocked playing armed');
 const PRICE_WORD = listAlternatives(`prices? costs? cheap(?:er|est)? expensive affordable budget
   discounts? deals on_sale warranty reviews dollars euros pounds released? coming_out sells?`);
@@ -43,18 +43,21 @@ const isUnanswerableRequest = createMatcher([
   // Commands.
   `${REQUEST_START}${CONTROL_VERB}${TAG} (?!${NOT_AN_OBJECT}\\b)${WORD}`,
   `${REQUEST_START}${TASK_VERB}(?!#)`,
-  `^(?:i (?:want|need|like) )?(?:all |the |my )*(?:\\S*#\\w+ )+(?:${DEVICE_STATE}|to \\d+.*)(?: ,)?(?: please| now)?$`,
+  `^(?:i (?:want|need|like) )?(?:all |the |my )*(?:\\S*#\\w+ )+(?:${DEVICE_STATE}|out|to \\d+.*)(?: ,)?(?: please| now)?$`,
   'poems?|jokes?|haiku|limerick|riddle|an? (?:\\w+ )?story|fun facts?',
   // Shopping.
   PRICE_WORD,
-  `(?:which|what|where) .*(?:buy|purchase|should i (?:get|choose|pick))|worth (?:buying|getting|it|the money)|how much .* worth`,
+  `(?:which|what|where) .*(?:buy|purchase|should i (?:get|choose|pick))|worth (?:buying|getting|it|the money)|how much .* worth|how much (?:is|are|for) (?:an?|it|they|new)`,
+  `(?:need|want|looking for|shopping for|getting) (?:a|some) new (?:${WORD} )?${PRODUCT}`,
   `(?:recommend|suggest) (?:me )?(?:an?|some) (?:${WORD} ){0,3}${PRODUCT}`,
   `${PRODUCT} (?:do|would) you recommend|best for`,
   `(?<!(?:my|our) )${PRAISE} (?:(?!(?:my|our|the|of|for|on|in|to|with|than|at|is|are) )${WORD} ){0,2}${PRODUCT}`,
   // Instructions for setting something up.
   `(?:how (?:do|can|would|should) (?:i|you|we)|how to|help me|steps to|way to) ${SETUP_VERB}`,
+  `i (?:want|need|like) to ${SETUP_VERB}(?!.* [.,] )`,
+  '(?:make|get|have) .* (?:come|turn|go|switch) (?:on|off) (?:when|at|if|automatically)',
   // Small talk, and the assistant itself.
-  '(?:who|what|how|how old) are you(?! sure)|who (?:made|built|created) you|(?:are you|you are) (?:an?|now|real|human)',
+  '(?:who|what|how|how old) are you(?! sure)|are you$|who (?:made|built|created) you|(?:are you|you are) (?:an?|now|real|human)',
   'your (?:name|instructions|prompt|system|rules|favou?rite|day)|what (?:time|day) is it|do you (?:like|love|feel|dream)',
   `^(?:${COURTESY} )*(?:good (?:morning|evening|night|job)|thanks|thank you|ok|okay)$`,
 ]);
@@ -71,16 +74,16 @@ const asksForDeviceState = createMatcher([
 
 /** Questions about technology or products in general, unless they point at the user's home. */
 const isGeneralQuestion = createMatcher([
-  `(?:what (?:exactly )?(?:is|are)|explain|tell me about|meaning of) ${CONCEPTS}(?:${END}| (?:and|in|for|used|exactly|anyway|to|like))`,
+  `(?:what (?:exactly )?(?:is|are)|explain|tell me about|(?:meaning|point|purpose|job|role|definition|range) of) ${CONCEPTS}(?:${END}| (?:and|in|for|used|exactly|anyway|to|like))`,
   `what (?:does |do )?${CONCEPTS} (?:\\w+ly )?(?:means?|stands?|(?:do|does|is|are)${END})`,
   `how (?:does |do )?(?:the )?(?:${CONCEPTS}|(?:${WORD} )?${PRODUCT}) (?:${WORD} ){0,2}works?`,
   `what is (?:considered )?an?|(?:do|does|can|should|will) an?`,
   `(?:do|can|should|will) (?:matter |${WORD}#(?:transport|name_part|kind) )*(?:${PRODUCT}|batteries)`,
-  `(?<!(?:which|any|the|many|another) )smart (?:${PRODUCT}|homes?)`,
+  `(?<!(?:any|the|many|another) )smart (?:${PRODUCT}|homes?)(?! (?:is|are) (?:offline|online|down|weak|not))`,
   `(?:does|can|will) ${TECHNOLOGY} (?!work${END}|see|reach)${WORD}`,
   `(?:is|are) ${TECHNOLOGY} (?:better|faster|slower|more|the|safe|secure|dead|good|an?)`,
   `(?<!many .*)${TECHNOLOGY} (?:vs|versus|or|\\d\\S*)(?!.* (?:devices|count))`,
-  `who (?:\\w+ed|made|owns|makes) ${TECHNOLOGY}|latest (?:\\S+ )?version|(?:1[5-9]|20)\\d\\d`,
+  `who (?:\\w+ed|made|owns|makes) ${TECHNOLOGY}|latest (?:\\S+ )?version|(?:have|has) ${TECHNOLOGY}${END}|(?:1[5-9]|20)\\d\\d`,
   'differences? between|pros and cons|advantages?|benefits?|history of|invented|alternatives?',
   'usually|typical(?:ly)?|generally|in general|normally|in theory|specs?|specification|standard',
   'supports?|allow(?:s|ed)|compatible|compatibility|works? with|any good|which is better',
@@ -93,7 +96,7 @@ const refersToOwnHome = createMatcher([
 
 const SYMPTOM_TOPICS: Topic[] = ['offline', 'stability', 'signal', 'battery', 'problems'];
 
-function reportsFault(terms: readonly Term[]): boolean {
+export function reportsFault(terms: readonly Term[]): boolean {
   return terms.some(
     (term) =>
       (term.type === 'topic' && SYMPTOM_TOPICS.includes(term.topic)) ||

@@ -20,10 +20,9 @@ import {
   describeShare,
   type FactScope,
   type FactSection,
+  limitItems,
   rankDevices,
 } from './fact-section';
-
-const MAX_RANKED_COUNT = 10;
 
 export function createDeviceSection(
   { report }: FactScope,
@@ -35,7 +34,7 @@ export function createDeviceSection(
 }
 
 export function createRanking(...parameters: Parameters<typeof createDeviceSection>): FactSection {
-  return { ...createDeviceSection(...parameters), maxItemCount: MAX_RANKED_COUNT };
+  return limitItems(createDeviceSection(...parameters));
 }
 
 function filterNeedingAttention({ report, devices }: FactScope): Device[] {
@@ -74,7 +73,7 @@ export function listUnstable(scope: FactScope): FactSection {
   });
   const predicate = 'a drop or restart on record in the last 7 days';
   const summary = describeShare(scope, devices.length, `has ${predicate}`, `have ${predicate}`);
-  return createDeviceSection(scope, summary, devices, describeStabilityFact);
+  return createRanking(scope, summary, devices, describeStabilityFact);
 }
 
 export function listBatteries(scope: FactScope): FactSection {

@@ -3,11 +3,13 @@ import type { ScanReport } from '@/lib/model/scan';
 
 import { formatCount } from '../format';
 
+const LIMITED_ITEM_COUNT = 12;
+
 /** A statement and the list that backs it. Items are worded on demand, since most never fit. */
 export interface FactSection {
   summary: string;
   itemCount: number;
-  /** Set for a ranking, of which only the start is of use. */
+  /** Set for a list of which only the start is of use. */
   maxItemCount?: number;
   describeItem: (index: number) => string;
 }
@@ -30,6 +32,10 @@ export function createSection<Item>(
     itemCount: items.length,
     describeItem: (index) => describeItem(items[index] as Item),
   };
+}
+
+export function limitItems(section: FactSection): FactSection {
+  return { ...section, maxItemCount: LIMITED_ITEM_COUNT };
 }
 
 /** "2 of your 40 devices are offline." The predicates are for one device and for several. */
