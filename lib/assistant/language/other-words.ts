@@ -89,3 +89,4 @@ export const UNRELATED_WORDS = `
   play pause price cost cheap joke poem story write sing draw feed rename schedule automation colour
   color idea phone tire horse mouse shower tower water wash plum sore stone stove rope
   lamb grape grave grace bath body cake date dish fish hair king line lice
+`;
