@@ -1,32 +1,16 @@
 import type { ReactNode } from 'react';
 
-import { Button } from '@/src/components/ui/Button';
-import { EmptyState } from '@/src/components/ui/EmptyState';
 import { Screen } from '@/src/components/ui/Screen';
+import { Paywall } from '@/src/features/subscription/Paywall';
 import { SupportForm } from '@/src/features/support/SupportForm';
 import { useCanUseFeature } from '@/src/hooks/use-feature';
-import type { ScreenProps } from '@/src/navigation/routes';
 
-export function SupportScreen({ navigation }: ScreenProps<'Support'>): ReactNode {
+export function SupportScreen(): ReactNode {
   const canUseSupport = useCanUseFeature('priority_support');
+  // The key resets the scroll position when a purchase replaces the paywall.
   return (
-    <Screen bannerHidden>
-      {canUseSupport ? (
-        <SupportForm />
-      ) : (
-        <EmptyState
-          icon="life-buoy"
-          title="Priority support comes with Premium"
-          message="Write to us from the app, with an anonymized report of your mesh attached. Exporting a report to ask a forum is always free."
-        >
-          <Button label="See Premium" onPress={() => navigation.navigate('Paywall')} />
-          <Button
-            label="Export a report"
-            weight="secondary"
-            onPress={() => navigation.navigate('Export')}
-          />
-        </EmptyState>
-      )}
+    <Screen key={canUseSupport ? 'form' : 'paywall'} bannerHidden>
+      {canUseSupport ? <SupportForm /> : <Paywall headline="Get help with your mesh" />}
     </Screen>
   );
 }
