@@ -1,10 +1,19 @@
+import fc from 'fast-check';
 import Papa from 'papaparse';
 
+import { FAULT_KINDS } from '@/dev/simulator/faults';
 import { scanSimulatedHome } from '@/dev/simulator/scan-simulated-home';
 import { buildScenarioHome, DEFAULT_SCENARIO } from '@/dev/simulator/scenario';
 import { createExportFile } from '@/lib/export/create-export-file';
 import { readFiles } from '@/lib/sources/files/read-files';
 import { nodeCrypto } from '@/scripts/node-services/crypto';
+
+export const scenarios = fc.record({
+  seed: fc.nat(1_000_000),
+  deviceCount: fc.integer({ min: 12, max: 45 }),
+  hiddenBorderRouter: fc.boolean(),
+  faults: fc.subarray([...FAULT_KINDS], { maxLength: 4 }),
+});
 
 /** A second scan, after the faults struck and a device left, so that no list of the report is empty. */
 export async function buildReport(scenarioOverrides = {}, editHome = (_home) => {}) {
@@ -43,7 +52,7 @@ export function parseCsv(text) {
   return data;
 }
 
-export function createPickedFile(name, text) {
+function createPickedFile(name, text) {
   const bytes = Buffer.from(text);
   return { name, byteLength: bytes.length, readBytes: async () => bytes };
 }

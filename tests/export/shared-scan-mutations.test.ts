@@ -4,6 +4,11 @@ import { expect, it } from 'vitest';
 import { canSimulateUnplug, simulateUnplug } from '@/lib/analysis/compare/what-if';
 import { listWeakLinks } from '@/lib/analysis/topology/weak-links';
 import { EXPORT_FORMATS } from '@/lib/export/create-export-file';
+import { buildMapGraph } from '@/lib/map/build-graph';
+import { computeLayout } from '@/lib/map/layout/compute-layout';
+import { buildFabricsOutline } from '@/lib/map/outline/fabrics-outline';
+import { writeOutlineReport } from '@/lib/map/outline/outline-report';
+import { buildTreeOutline } from '@/lib/map/outline/tree-outline';
 import { SourceError } from '@/lib/model/source-issue';
 import { readSharedScan } from '@/lib/sources/files/shared-scan/read-shared-scan';
 import { describeAvailability } from '@/lib/wording/devices';
@@ -63,7 +68,9 @@ function applyMutation(json, { path, value }) {
 /** Runs what the screens run on a guest home, and returns the resulting text. */
 function describeGuest(guest) {
   guest.devices.filter(canSimulateUnplug).forEach((router) => simulateUnplug(guest, router));
+  computeLayout(buildMapGraph(guest));
   return [
+    writeOutlineReport('', '', [...buildTreeOutline(guest), ...buildFabricsOutline(guest)]),
     ...guest.devices.map((device) => describeConnection(guest, device.id)),
     ...guest.deviceScores
       .flatMap(({ evidence }) => evidence.availability ?? [])
