@@ -6,7 +6,6 @@ import { AppText } from '@/src/components/ui/AppText';
 import { VirtualList } from '@/src/components/ui/VirtualList';
 import { codeTypography } from '@/src/design-system/code-typography';
 import { colors } from '@/src/design-system/colors';
-import { layout } from '@/src/design-system/layout';
 import { radius } from '@/src/design-system/radius';
 import { spacing } from '@/src/design-system/spacing';
 
@@ -37,10 +36,10 @@ export function FilePreview({ file, header, placeholder }: FilePreviewProps): Re
         <View style={styles.panel}>
           {lines.slice(offset, offset + LINES_PER_BLOCK).map((line, index) => (
             <View key={index} style={styles.line}>
-              <AppText aria-hidden style={[styles.code, styles.lineNumber]}>
+              <AppText aria-hidden style={styles.lineNumber}>
                 {String(offset + index + 1).padStart(digitCount)}
               </AppText>
-              <AppText testID="preview-line" style={[styles.code, layout.fill]}>
+              <AppText testID="preview-line" style={styles.lineText}>
                 {line}
               </AppText>
             </View>
@@ -98,6 +97,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.divider,
   },
   line: { flexDirection: 'row', gap: spacing.md, paddingBottom: spacing.xs },
-  code: codeTypography,
-  lineNumber: { flexShrink: 0, color: colors.accent },
+  lineText: { ...codeTypography, flex: 1, minWidth: 0 },
+  lineNumber: { ...codeTypography, flexShrink: 0, color: colors.accent },
 });
