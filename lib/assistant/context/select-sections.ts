@@ -33,10 +33,10 @@ const OVERVIEW_LISTS: [buildList: ListBuilder, maxItemCount: number][] = [
   [listFindings, 6],
   [listGrades, 4],
   [listOffline, 12],
+  [listNetworks, 4],
   [listWeakConnections, 3],
   [listChanges, 12],
   [listNeedingAttention, 12],
-  [listNetworks, 4],
   [describeInventory, 0],
   [listSources, 6],
 ];

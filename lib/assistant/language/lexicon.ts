@@ -1,7 +1,8 @@
 import { stemmer } from 'stemmer';
 
 import { type Topic, TOPICS } from '../topics';
-import { FOREIGN_WORDS, NEUTRAL_WORDS, UNRELATED_WORDS } from './other-words';
+import { FOREIGN_WORDS, UNRELATED_WORDS } from './foreign-words';
+import { NEUTRAL_WORDS } from './neutral-words';
 import {
   HOME_WORDS,
   KIND_SYNONYMS,

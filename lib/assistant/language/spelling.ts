@@ -9,6 +9,13 @@ const MIN_CORRECTED_LENGTH = 3;
 const MIN_LENGTH_FOR_ANY_EDIT = 5;
 const MIN_LENGTH_FOR_TWO_EDITS = 9;
 
+const INFLECTION = /(?<=....)(s|ed|ing)$/;
+
+function inflectWord(baseForm: string, suffix: string): string {
+  if (suffix === 's') return `${baseForm.replace(/([^aeiou])y$/, '$1ie')}s`;
+  return suffix === '' ? baseForm : baseForm.replace(/e$/, '') + suffix;
+}
+
 function isTransposition(word: string, candidate: string): boolean {
   const index = [...word].findIndex((letter, position) => letter !== candidate[position]);
   const swapped = word.charAt(index + 1) + word.charAt(index);
@@ -34,9 +41,12 @@ export function correctSpelling(word: string, index: DeviceIndex): string {
     lexicon.meaningsByStem.has(stem);
   if (isKnown || word.length < MIN_CORRECTED_LENGTH || /\d/.test(word)) return word;
 
-  const candidates = [...index.words, ...lexicon.words].filter(
-    (candidate) => candidate[0] === word[0],
-  );
+  const baseForms = [...index.words, ...lexicon.words].filter((form) => form[0] === word[0]);
+  const suffix = INFLECTION.exec(word)?.[0] ?? '';
+  const inflectedForms = baseForms
+    .filter((form) => lexicon.meaningsByText.get(form)?.type !== 'neutral')
+    .map((form) => inflectWord(form, suffix));
+  const candidates = [...baseForms, ...inflectedForms];
   for (const isTypo of TYPO_TESTS) {
     const correction = candidates.find((candidate) => isTypo(word, candidate));
     if (correction) return correction;

@@ -36,9 +36,9 @@ const QUANTIFIER = /^(which|what|any|all|every|each|some|how many|anything|every
 const FUNCTION_WORD = /^(an?|is|are|was|do|does|of|in|on|at|to|for|with|and|or|about|[.,])$/;
 const MAX_MODIFIER_COUNT = 3;
 
-const FIRST_PERSON = /\b(i|we|me|us) \S|\S (i|we)\b/;
+const SMALL_TALK = /\b(you|u|your)\b|^\S*( \S+)?$/;
 const TASK_POSITION = /\bhow (to|(do|can|should) (i|you|we))$/;
-const NOUN_POSITION = /(\b(my|our|the|an?|of|for|in|at|about|with)|#room)$/;
+const NOUN_POSITION = /(\b(my|our|the|an?|of|for|in|at|about|with)|#room|\ban? \w+)$/;
 
 /** Read from the word that starts the noun phrase of the term at `index`. */
 function findDefiniteness(terms: readonly Term[], index: number): Definiteness {
@@ -90,7 +90,7 @@ function computeMargin(terms: readonly Term[], hasImpliedSubject: boolean): numb
 export function isInScope(terms: readonly Term[], isFollowUp: boolean): boolean {
   if (isOffTopicRequest(terms)) return false;
   return (
-    computeMargin(terms, isFollowUp || FIRST_PERSON.test(formatTaggedText(terms))) > 0 ||
+    computeMargin(terms, isFollowUp || !SMALL_TALK.test(formatTaggedText(terms))) > 0 ||
     splitTerms(terms, isBreak).some((clause) => computeMargin(clause, false) >= MIN_CLAUSE_MARGIN)
   );
 }

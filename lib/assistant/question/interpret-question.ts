@@ -78,16 +78,17 @@ function findDevices(
 
 /** Fills what a follow-up leaves out from the turn before it. */
 function completeFollowUp(query: Query, previous: PreviousTurn, refersBack: boolean): Query {
-  const hasTopic = query.topics.length > 0;
+  const { topics, deviceIds } = previous.query;
+  // "Is that normal?" asks for no new kind of fact.
+  const hasTopic = query.topics.some((topic) => topic !== 'health' || !refersBack);
   const hasSubject = query.deviceIds.length > 0 || query.unmatchedPhrases.length > 0;
-  if (hasSubject) return hasTopic ? query : { ...query, topics: previous.query.topics };
-  if (hasTopic) {
-    const { deviceIds } = previous.query;
-    const usesAnswer = refersBack && deviceIds.length === 0;
-    return { ...query, deviceIds: usesAnswer ? previous.subjectDeviceIds : deviceIds };
-  }
-  // A bare "why?" asks for the causes behind the same facts.
-  return { ...previous.query, asksForCause: true };
+  if (hasSubject) return hasTopic ? query : { ...query, topics };
+  if (!hasTopic) return { ...previous.query, asksForCause: true };
+  return {
+    ...query,
+    secondaryTopics: [...query.secondaryTopics, ...topics],
+    deviceIds: refersBack && deviceIds.length === 0 ? previous.subjectDeviceIds : deviceIds,
+  };
 }
 
 /** Returns null for a question that is not about the scan. */

@@ -24,16 +24,18 @@ const SETUP_VERB = listAlternatives(`install set setup configure pair add commis
 const READING = listAlternatives(`temperature temp humidity air_quality energy electricity watts?
   kwh brightness colou?r volume degrees consum\\w+ warm(?:er|est)? cold(?:er|est)? hot(?:ter|test)?
   feed footage video recordings? humid bright(?:er|est)? too_dark`);
-const DEVICE_STATE = listAlternatives('on off open closed shut locked unlocked playing armed');
+const DEVICE_STATE =
+  listAlternatives('on off open closed shut locked unlocked playing armed') + TAG;
 const PRICE_WORD = listAlternatives(`prices? costs? cheap(?:er|est)? expensive affordable budget
   discounts? deals on_sale warranty reviews dollars euros pounds released? coming_out sells?`);
 const PRAISE = listAlternatives('best good great decent top better recommended ideal popular');
-const TECHNOLOGIES = 'thread matter wifi homekit alexa smartthings google_home apple_home';
+const TECHNOLOGIES =
+  'thread matter wifi homekit alexa smartthings google_home apple_home home_assistant';
 const TECHNOLOGY = listAlternatives(TECHNOLOGIES) + TAG;
 const CONCEPT =
   listAlternatives(`${TECHNOLOGIES} mesh mesh_network(?:ing|s)? thread_networks?
     thread_mesh border_routers? routers? leaders? hubs? bridges? fabrics? partitions? hops? rssi lqi
-    dbm home_assistant (?:sleepy_)?(?:end_)?devices? link_quality frame_errors?(?:_rate)? multi_admin
+    dbm (?:sleepy_)?(?:end_)?devices? link_quality frame_errors?(?:_rate)? multi_admin
     commissioning certification firmware smart_home interference packet_loss latency protocol`) +
   TAG;
 const CONCEPTS = `(?:an? )?(?:${CONCEPT} )?${CONCEPT}`;
@@ -44,13 +46,15 @@ const isUnanswerableRequest = createMatcher([
   `${REQUEST_START}${CONTROL_VERB}${TAG} (?!${NOT_AN_OBJECT}\\b)${WORD}`,
   `${REQUEST_START}${TASK_VERB}(?!#)`,
   `^(?:i (?:want|need|like) )?(?:all |the |my )*(?:\\S*#\\w+ )+(?:${DEVICE_STATE}|out|to \\d+.*)(?: ,)?(?: please| now)?$`,
+  '(?:blinds?|shades?|curtains?)#kind (?:up|down)$',
+  '\\d+ (?:(?:times|plus|minus|x|divided by|percent of) )?\\d+$',
   'poems?|jokes?|haiku|limerick|riddle|an? (?:\\w+ )?story|fun facts?',
   // Shopping.
   PRICE_WORD,
   `(?:which|what|where) .*(?:buy|purchase|should i (?:get|choose|pick))|worth (?:buying|getting|it|the money)|how much .* worth|how much (?:is|are|for) (?:an?|it|they|new)`,
   `(?:need|want|looking for|shopping for|getting) (?:a|some) new (?:${WORD} )?${PRODUCT}`,
   `(?:recommend|suggest) (?:me )?(?:an?|some) (?:${WORD} ){0,3}${PRODUCT}`,
-  `${PRODUCT} (?:do|would) you recommend|best for`,
+  `${PRODUCT} (?:do|would) you recommend|best for|(?:upgrade|switch) to|(?:which|what) (?:brand|model|make) (?:is|should)(?! (?:the|my|#name|it|this|that)\\b)`,
   `(?<!(?:my|our) )${PRAISE} (?:(?!(?:my|our|the|of|for|on|in|to|with|than|at|is|are) )${WORD} ){0,2}${PRODUCT}`,
   // Instructions for setting something up.
   `(?:how (?:do|can|would|should) (?:i|you|we)|how to|help me|steps to|way to) ${SETUP_VERB}`,
@@ -69,24 +73,32 @@ const asksForDeviceState = createMatcher([
   `^(?:is|are|did i leave) (?!anything|something|.* (?:cut|and) o).* ${DEVICE_STATE}(?: right now| now| or \\w+| in .*)?$`,
   `(?:is|are) (?:still |currently |left |switched |turned )?(?!off$)${DEVICE_STATE}(?: right now| now| in .*)?$`,
   `(?:anyone|anybody|someone|somebody|who is) (?:(?:at )?home|(?:in|at) the)|(?:there|any) (?:motion|movement)${TAG}(?![^ ])`,
-  'opened|unlocked|did i (?:lock|close|shut|leave|put)|set to|automations?|scenes?|routines?|timer',
+  '(?:did|has) (?:some|any)(?:one|body)|opened|(?:un|door_)?locked|did i (?:lock|close|shut|leave|put)|set to|automations?|scenes?|routines?|timer',
 ]);
 
 /** Questions about technology or products in general, unless they point at the user's home. */
 const isGeneralQuestion = createMatcher([
   `(?:what (?:exactly )?(?:is|are)|explain|tell me about|(?:meaning|point|purpose|job|role|definition|range) of) ${CONCEPTS}(?:${END}| (?:and|in|for|used|exactly|anyway|to|like))`,
-  `what (?:does |do )?${CONCEPTS} (?:\\w+ly )?(?:means?|stands?|(?:do|does|is|are)${END})`,
-  `how (?:does |do )?(?:the )?(?:${CONCEPTS}|(?:${WORD} )?${PRODUCT}) (?:${WORD} ){0,2}works?`,
-  `what is (?:considered )?an?|(?:do|does|can|should|will) an?`,
+  `what (?:does ${CONCEPTS} (?!say|see|report)${WORD}|${CONCEPTS} (?:means?|stands?|(?:do|does|is|are)${END}))`,
+  `how (?!many|well|is|are)(?:${WORD} )+works?`,
+  `what is (?:considered )?an?|(?:do|does|can|should|will) an?(?! .*(?:help|fix|improve|solve))`,
   `(?:do|can|should|will) (?:matter |${WORD}#(?:transport|name_part|kind) )*(?:${PRODUCT}|batteries)`,
   `(?<!(?:any|the|many|another) )smart (?:${PRODUCT}|homes?)(?! (?:is|are) (?:offline|online|down|weak|not))`,
-  `(?:does|can|will) ${TECHNOLOGY} (?!work${END}|see|reach)${WORD}`,
-  `(?:is|are) ${TECHNOLOGY} (?:better|faster|slower|more|the|safe|secure|dead|good|an?)`,
-  `(?<!many .*)${TECHNOLOGY} (?:vs|versus|or|\\d\\S*)(?!.* (?:devices|count))`,
-  `who (?:\\w+ed|made|owns|makes) ${TECHNOLOGY}|latest (?:\\S+ )?version|(?:have|has) ${TECHNOLOGY}${END}|(?:1[5-9]|20)\\d\\d`,
+  `${TECHNOLOGY} \\d\\S*`,
+  'latest (?:\\S+ )?version|(?:1[5-9]|20)\\d\\d',
+  'how (?:to|(?:do|can) (?:i|you)) \\w+ an?(?! (?:[ab]|better|higher|stronger)\\b)',
   'differences? between|pros and cons|advantages?|benefits?|history of|invented|alternatives?',
   'usually|typical(?:ly)?|generally|in general|normally|in theory|specs?|specification|standard',
   'supports?|allow(?:s|ed)|compatible|compatibility|works? with|any good|which is better',
+]);
+
+/** A technology as the subject, and not as in "Thread devices" or "on Thread". */
+const hasTechnologySubject = createMatcher([
+  `(?<!(?:on|in|over|via|to|with|from|the|uses?|using|are|it|that) )${TECHNOLOGY}(?![^ ]| (?:${PRODUCT}|networks?|mesh|channel|nodes?|ones|role|signal|links?|coverage|partitions?))`,
+]);
+const asksForStatus = createMatcher([
+  'ok|okay|doing|working|healthy|status|down|offline|online|answer|see|reach|interfering|count',
+  'how many(?!.* can )|which (?:devices|ones)',
 ]);
 
 const refersToOwnHome = createMatcher([
@@ -124,10 +136,11 @@ function isAboutWifiItself(terms: readonly Term[], taggedText: string): boolean 
 /** Recognises by their form the requests that use the field's words but are not about the scan. */
 export function isOffTopicRequest(terms: readonly Term[]): boolean {
   const text = formatTaggedText(terms);
+  const isGeneral = isGeneralQuestion(text) || (hasTechnologySubject(text) && !asksForStatus(text));
   return (
     isUnanswerableRequest(text) ||
     isAboutWifiItself(terms, text) ||
     (asksForDeviceState(text) && !reportsFault(terms)) ||
-    (isGeneralQuestion(text) && !refersToOwnHome(text))
+    (isGeneral && !refersToOwnHome(text))
   );
 }
