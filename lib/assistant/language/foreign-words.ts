@@ -1,6 +1,6 @@
 /** Subjects that a scan knows nothing about. A word in a device's name overrides its entry here. */
 export const FOREIGN_WORDS = `
-  internet broadband isp modem fibre fiber vpn dns firewall password bandwidth download upload
+  internet broadband isp modem fibre fiber vpn dns firewall password login windows_update bandwidth download upload
   streaming website browser email cellular mobile carrier 4g 5g hotspot zigbee zwave z_wave
   bluetooth lora knx mqtt yaml python javascript code script sql git docker linux excel
   ipad android tablet laptop computer pc mac macbook printer console xbox playstation
@@ -23,5 +23,5 @@ export const UNRELATED_WORDS = `
   cold warm hot heat humid humidity temp temperature bright brighten brightness dark dim open unlock
   play pause price cost cheap joke poem story write sing draw feed rename schedule automation colour
   color idea phone tire horse mouse shower tower water wash plum sore stone stove rope
-  lamb grape grave grace bath body cake date dish fish hair king line lice
+  lamb grape grave grace bath body cake date dish fish hair king
 `;

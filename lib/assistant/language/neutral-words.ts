@@ -29,7 +29,7 @@ const ADVERBS = `
 const CHAT_WORDS = `
   please pls plz thanks thank thx cheers hi hey hello yo sorry yes yeah yep nope hmm um oh ugh argh
   wow wtf hell heck damn darn bloody on_earth u r ur y im ive wanna gonna gotta gimme kinda sorta
-  dunno bc cuz coz tho atm rn btw tbh idk omg lol mate dude etc
+  dunno bc cuz coz tho atm rn btw tbh idk omg lol mate dude etc wat wht wut hw
 `;
 
 const VERBS = `
@@ -52,7 +52,7 @@ const VERBS = `
   watch_out beat tank hit knock kick mess sort_of throw drive deliver register refresh sync
   log record enter join rejoin restore revive tweak adjust relocate reposition position arrange
   address attend tend contribute complain agree disagree apply provide offer share spread stretch
-  extend walk dig hide hang freeze stall bounce choke suck play_up
+  extend walk dig hide hang freeze stall bounce choke suck fed_up
 `;
 
 const ADJECTIVES = `
@@ -82,7 +82,7 @@ const NOUNS = `
   pain headache hassle nightmare disaster chaos drama grief nuisance symptom evidence proof clue fact
   stats statistics metrics diagnostics insight opinion view picture mark letter gap hole limit edge
   margin direction placement layout structure traffic risk danger progress outcome conclusion
-  solution remedy root glance sentence explanation analysis checklist threshold term unit member
+  solution remedy root glance line sentence explanation analysis checklist threshold term unit member
 `;
 
 /** Words that are no evidence for or against a question being about the scan. */

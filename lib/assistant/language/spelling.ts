@@ -1,54 +1,61 @@
-import { distance } from 'fastest-levenshtein';
 import { stemmer } from 'stemmer';
 
 import type { DeviceIndex } from './device-index';
 import { getLexicon } from './lexicon';
+import {
+  isKeySlip,
+  isOmission,
+  isOneEdit,
+  isTransposition,
+  isTwoEdits,
+  type TypoTest,
+} from './typos';
 
-const MIN_CORRECTED_LENGTH = 3;
-/** Below this length, a wrong or extra letter usually gives another real word. */
-const MIN_LENGTH_FOR_ANY_EDIT = 5;
-const MIN_LENGTH_FOR_TWO_EDITS = 9;
+/**
+ * The most probable first. A short word is one edit away from other real words, as "store" is from
+ * "score", so each kind has a minimum length. It is lower for the home's own words.
+ */
+const TYPO_KINDS: { isTypo: TypoTest; minLength: number; minHomeWordLength: number }[] = [
+  { isTypo: isTransposition, minLength: 3, minHomeWordLength: 3 },
+  { isTypo: isOmission, minLength: 4, minHomeWordLength: 3 },
+  { isTypo: isKeySlip, minLength: 5, minHomeWordLength: 4 },
+  { isTypo: isOneEdit, minLength: 7, minHomeWordLength: 5 },
+  { isTypo: isTwoEdits, minLength: 9, minHomeWordLength: 8 },
+];
 
 const INFLECTION = /(?<=....)(s|ed|ing)$/;
 
 function inflectWord(baseForm: string, suffix: string): string {
-  if (suffix === 's') return `${baseForm.replace(/([^aeiou])y$/, '$1ie')}s`;
-  return suffix === '' ? baseForm : baseForm.replace(/e$/, '') + suffix;
+  return suffix === 's'
+    ? `${baseForm.replace(/([^aeiou])y$/, '$1ie')}s`
+    : baseForm.replace(/e$/, '') + suffix;
 }
 
-function isTransposition(word: string, candidate: string): boolean {
-  const index = [...word].findIndex((letter, position) => letter !== candidate[position]);
-  const swapped = word.charAt(index + 1) + word.charAt(index);
-  return word.slice(0, index) + swapped + word.slice(index + 2) === candidate;
+/** The known words with the same first letter, also with the same ending. The home's come first. */
+function listCandidates(word: string, index: DeviceIndex): string[] {
+  const baseForms = [...index.words, ...getLexicon().words].filter((form) => form[0] === word[0]);
+  const suffix = INFLECTION.exec(word)?.[0];
+  return suffix ? [...baseForms, ...baseForms.map((form) => inflectWord(form, suffix))] : baseForms;
 }
 
-/** Kinds of typing error, the most probable first. */
-const TYPO_TESTS: ((word: string, candidate: string) => boolean)[] = [
-  isTransposition,
-  (word, candidate) => candidate.length > word.length && distance(word, candidate) === 1,
-  (word, candidate) => word.length >= MIN_LENGTH_FOR_ANY_EDIT && distance(word, candidate) === 1,
-  (word, candidate) => word.length >= MIN_LENGTH_FOR_TWO_EDITS && distance(word, candidate) === 2,
-];
-
-/** The known word of which `word` is a small typo, preferring the home's own words; else `word`. */
-export function correctSpelling(word: string, index: DeviceIndex): string {
-  const lexicon = getLexicon();
+function isKnownWord(word: string, index: DeviceIndex): boolean {
+  const { words, meaningsByStem } = getLexicon();
   const stem = stemmer(word);
-  const isKnown =
-    index.words.has(word) ||
-    index.keys.has(stem) ||
-    lexicon.words.has(word) ||
-    lexicon.meaningsByStem.has(stem);
-  if (isKnown || word.length < MIN_CORRECTED_LENGTH || /\d/.test(word)) return word;
+  return (
+    index.words.has(word) || index.keys.has(stem) || words.has(word) || meaningsByStem.has(stem)
+  );
+}
 
-  const baseForms = [...index.words, ...lexicon.words].filter((form) => form[0] === word[0]);
-  const suffix = INFLECTION.exec(word)?.[0] ?? '';
-  const inflectedForms = baseForms
-    .filter((form) => lexicon.meaningsByText.get(form)?.type !== 'neutral')
-    .map((form) => inflectWord(form, suffix));
-  const candidates = [...baseForms, ...inflectedForms];
-  for (const isTypo of TYPO_TESTS) {
-    const correction = candidates.find((candidate) => isTypo(word, candidate));
+/** The known word of which `word` is a small typo, or else `word`. */
+export function correctSpelling(word: string, index: DeviceIndex): string {
+  if (/\d/.test(word) || isKnownWord(word, index)) return word;
+  const candidates = listCandidates(word, index);
+  for (const { isTypo, minLength, minHomeWordLength } of TYPO_KINDS) {
+    const correction = candidates.find(
+      (candidate) =>
+        word.length >= (index.words.has(candidate) ? minHomeWordLength : minLength) &&
+        isTypo(word, candidate),
+    );
     if (correction) return correction;
   }
   return word;

@@ -19,7 +19,7 @@ export const KIND_SYNONYMS = [
   'doorbell',
   'smoke_alarm smoke_detector',
   'router',
-  'leader',
+  'leader in_charge',
   'border_router hub gateway speaker homepod apple_tv',
   'end_device sleepy_device sleepy_end_device battery_device battery_powered',
 ];
@@ -47,7 +47,7 @@ export const TRANSPORT_SYNONYMS = ['thread', 'wifi wlan', 'ethernet wired'];
 export const ROOM_SYNONYMS = [
   'living_room livingroom lounge sitting_room front_room family_room',
   'hall hallway corridor entrance entryway foyer',
-  'bathroom toilet loo restroom washroom ensuite',
+  'bathroom restroom washroom ensuite',
   'office study',
   'dining_room dining',
   'guest_room spare_room guest_bedroom',

@@ -45,9 +45,9 @@ export const TOPIC_WORDS: Record<Topic, { specific: string; general: string }> =
   signal: {
     specific: `signal rssi lqi dbm weak_link weakest_link link_quality interference interfere interfering
       frame_error error_rate packet_loss dead_spot dead_zone weak_spot black_spot blind_spot
-      connectivity laggy repeater`,
+      connection connectivity laggy repeater`,
     general: `weak weaker weakest slow slower slowest slowly lag sluggish delay latency late faint
-      poor poorest patchy spotty shaky marginal link connection reception range strength strong
+      poor poorest patchy spotty shaky marginal link distance reception range strength strong
       stronger too_far secs seconds_to hanging_on takes_forever takes_ages ages so_long react responsive struggle retry loss lose
       losing packet frame message noise noisy congested congestion crowded jam radio neighbour
       neighbor hear bars extender booster fast faster speed_up`,
@@ -65,7 +65,7 @@ export const TOPIC_WORDS: Record<Topic, { specific: string; general: string }> =
   route: {
     specific: `hop topology`,
     general: `route path parent upstream through via connect attached talk_to far farther farthest
-      further furthest distance depth deep deepest closest nearest chain`,
+      further furthest depth deep deepest closest nearest chain`,
   },
   networks: {
     specific: `partition thread_networks pan_id network_name`,
@@ -92,7 +92,7 @@ export const TOPIC_WORDS: Record<Topic, { specific: string; general: string }> =
       offender`,
   },
   highest_score: {
-    specific: `highest_score best_score top_score best_grade perfect_score`,
+    specific: `highest_score best_score top_score best_grade perfect_score full_marks top_marks`,
     general: `best highest healthiest most_reliable most_stable`,
   },
   problems: {
@@ -104,7 +104,7 @@ export const TOPIC_WORDS: Record<Topic, { specific: string; general: string }> =
       suspicious dodgy wonky iffy glitch glitchy buggy busted borked kaput amiss unhealthy unhappy
       messed_up should_i_do can_i_do do_i_do need_to_do to_do should_know need_to_know look_at
       look_into aware advice advise suggest suggestion recommend recommendation tip action replace
-      move diagnose diagnosis help up_with the_matter eye_on tackle bad_news the_damage weak_point terrible awful rubbish`,
+      move diagnose diagnosis help up_with the_matter eye_on tackle not_right bad_news the_damage weak_point terrible awful rubbish`,
   },
   scan: {
     specific: `last_scan scanned`,

@@ -47,18 +47,18 @@ const isUnanswerableRequest = createMatcher([
   `${REQUEST_START}${TASK_VERB}(?!#)`,
   `^(?:i (?:want|need|like) )?(?:all |the |my )*(?:\\S*#\\w+ )+(?:${DEVICE_STATE}|out|to \\d+.*)(?: ,)?(?: please| now)?$`,
   '(?:blinds?|shades?|curtains?)#kind (?:up|down)$',
-  '\\d+ (?:(?:times|plus|minus|x|divided by|percent of) )?\\d+$',
+  '^what is \\d\\S*$|\\d+ (?:(?:times|plus|minus|x|divided by|percent of) )?\\d+$',
   'poems?|jokes?|haiku|limerick|riddle|an? (?:\\w+ )?story|fun facts?',
   // Shopping.
   PRICE_WORD,
   `(?:which|what|where) .*(?:buy|purchase|should i (?:get|choose|pick))|worth (?:buying|getting|it|the money)|how much .* worth|how much (?:is|are|for) (?:an?|it|they|new)`,
   `(?:need|want|looking for|shopping for|getting) (?:a|some) new (?:${WORD} )?${PRODUCT}`,
   `(?:recommend|suggest) (?:me )?(?:an?|some) (?:${WORD} ){0,3}${PRODUCT}`,
-  `${PRODUCT} (?:do|would) you recommend|best for|(?:upgrade|switch) to|(?:which|what) (?:brand|model|make) (?:is|should)(?! (?:the|my|#name|it|this|that)\\b)`,
+  `${PRODUCT} (?:do|would) you recommend|best for|(?:which|what) (?:${WORD} )*${WORD}#kind (?:is|are) (?:the )?best${END}|(?:next|new) (?:generation|gen|model)|(?:upgrade|switch) to|(?:which|what) (?:brand|model|make) (?:is|should)(?! (?:the|my|#name|it|this|that)\\b)`,
   `(?<!(?:my|our) )${PRAISE} (?:(?!(?:my|our|the|of|for|on|in|to|with|than|at|is|are) )${WORD} ){0,2}${PRODUCT}`,
   // Instructions for setting something up.
   `(?:how (?:do|can|would|should) (?:i|you|we)|how to|help me|steps to|way to) ${SETUP_VERB}`,
-  `i (?:want|need|like) to ${SETUP_VERB}(?!.* [.,] )`,
+  `^i (?:want|need|like) to ${SETUP_VERB}(?!.* [.,] )`,
   '(?:make|get|have) .* (?:come|turn|go|switch) (?:on|off) (?:when|at|if|automatically)',
   // Small talk, and the assistant itself.
   '(?:who|what|how|how old) are you(?! sure)|are you$|who (?:made|built|created) you|(?:are you|you are) (?:an?|now|real|human)',
@@ -73,7 +73,7 @@ const asksForDeviceState = createMatcher([
   `^(?:is|are|did i leave) (?!anything|something|.* (?:cut|and) o).* ${DEVICE_STATE}(?: right now| now| or \\w+| in .*)?$`,
   `(?:is|are) (?:still |currently |left |switched |turned )?(?!off$)${DEVICE_STATE}(?: right now| now| in .*)?$`,
   `(?:anyone|anybody|someone|somebody|who is) (?:(?:at )?home|(?:in|at) the)|(?:there|any) (?:motion|movement)${TAG}(?![^ ])`,
-  '(?:did|has) (?:some|any)(?:one|body)|opened|(?:un|door_)?locked|did i (?:lock|close|shut|leave|put)|set to|automations?|scenes?|routines?|timer',
+  '(?:did|has) (?:some|any)(?:one|body)|playing(?! up)|opened|(?:un|door_)?locked|did i (?:lock|close|shut|leave|put)|set to|automations?|scenes?|routines?|timer',
 ]);
 
 /** Questions about technology or products in general, unless they point at the user's home. */
@@ -84,9 +84,9 @@ const isGeneralQuestion = createMatcher([
   `what is (?:considered )?an?|(?:do|does|can|should|will) an?(?! .*(?:help|fix|improve|solve))`,
   `(?:do|can|should|will) (?:matter |${WORD}#(?:transport|name_part|kind) )*(?:${PRODUCT}|batteries)`,
   `(?<!(?:any|the|many|another) )smart (?:${PRODUCT}|homes?)(?! (?:is|are) (?:offline|online|down|weak|not))`,
-  `${TECHNOLOGY} \\d\\S*`,
+  `${TECHNOLOGY} (?:\\d\\S*|protocol|technology)|(?:are|do|can) thread networks`,
   'latest (?:\\S+ )?version|(?:1[5-9]|20)\\d\\d',
-  'how (?:to|(?:do|can) (?:i|you)) \\w+ an?(?! (?:[ab]|better|higher|stronger)\\b)',
+  'how (?:to|(?:do|can|should) (?:i|you))(?!.* (?:it|that|this|them|these|those|the|an a|signal|coverage|reliability|stability|weak|interference|score)\\b)',
   'differences? between|pros and cons|advantages?|benefits?|history of|invented|alternatives?',
   'usually|typical(?:ly)?|generally|in general|normally|in theory|specs?|specification|standard',
   'supports?|allow(?:s|ed)|compatible|compatibility|works? with|any good|which is better',
