@@ -98,3 +98,16 @@ export function isRectInside(inner: Rect, outer: Rect): boolean {
     inner.y + inner.height <= outer.y + outer.height
   );
 }
+
+/** The separating axis test, on the rectangle's two axes and on the segment's normal. */
+export function isSegmentCrossingRect(start: Point, end: Point, rect: Rect): boolean {
+  const [deltaX, deltaY] = [end.x - start.x, end.y - start.y];
+  const [width, height] = [Math.abs(deltaX), Math.abs(deltaY)];
+  const bounds = { x: Math.min(start.x, end.x), y: Math.min(start.y, end.y), width, height };
+  const center = getRectCenter(rect);
+  const centerOffset = Math.abs((center.x - start.x) * deltaY - (center.y - start.y) * deltaX);
+  return (
+    areRectsOverlapping(bounds, rect) &&
+    centerOffset < (rect.width * height + rect.height * width) / 2
+  );
+}

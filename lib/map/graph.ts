@@ -74,4 +74,6 @@ export interface MapLayout {
   /** Parallel to `MapGraph.islands`. */
   frames: Rect[];
   bounds: Rect;
+  /** Map units to a point when the whole map is in view. Titles and gaps reserve room by it. */
+  unitsPerPoint: number;
 }

@@ -23,6 +23,12 @@ export const GROUP_TITLES: Record<GroupKey, string> = {
   unlinked: 'No known links',
 };
 
+export const LEVEL_TITLES = {
+  borderRouters: 'Border routers',
+  unrouted: 'No known route',
+  offMesh: 'Other devices',
+};
+
 export const UNREAD_FABRICS_TITLE = 'Fabrics not read';
 
 export const NO_LINKS_TEXT =
@@ -92,11 +98,11 @@ export function describeNodeCount(nodes: readonly MapNode[]): string {
   ]);
 }
 
-/** "Hall Plug (A)", "Hall Plug (Offline)". */
+/** "A · Hall Plug", "Offline · Hall Plug". The status comes first, to survive truncation. */
 export function describeNodeWithStatus({ device, symbol: { status } }: MapNode): string {
-  const suffix =
+  const prefix =
     status === 'offline' ? STATUS_LABELS.offline : GRADES.find((grade) => grade === status);
-  return suffix ? `${device.displayName} (${suffix})` : device.displayName;
+  return joinDetails([prefix, device.displayName]);
 }
 
 export function describeNodeRole(device: Device): string {
@@ -154,8 +160,8 @@ export function describeOutlineEntry({ detail, symbol, branch }: OutlineEntry): 
 }
 
 export function describeHopLevel(hopCount: number | null): string {
-  if (hopCount === null) return 'No Thread route';
-  return hopCount === 0 ? 'Border routers' : formatCount(hopCount, 'hop');
+  if (hopCount === null) return LEVEL_TITLES.unrouted;
+  return hopCount === 0 ? LEVEL_TITLES.borderRouters : formatCount(hopCount, 'hop');
 }
 
 /** "2 hops: Hall Plug → Kitchen HomePod". */

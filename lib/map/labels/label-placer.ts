@@ -5,6 +5,7 @@ import {
   expandRect,
   getCircleBounds,
   isRectInside,
+  isSegmentCrossingRect,
   listRingPoints,
   type Point,
   type Rect,
@@ -15,7 +16,7 @@ import {
 const NODE_GAP = 2;
 const LABEL_MARGIN = 1;
 const CALLOUT_STEP = 10;
-const CALLOUT_DIRECTION_COUNT = 16;
+const CALLOUT_DIRECTION_COUNT = 24;
 
 /** In order of preference: below, above, beside, then the corners. */
 const ADJACENT_DIRECTIONS: readonly Point[] = [
@@ -23,25 +24,34 @@ const ADJACENT_DIRECTIONS: readonly Point[] = [
   { x: 0, y: -1 },
   { x: 1, y: 0 },
   { x: -1, y: 0 },
-  ...[0.5, -0.5, 0.85, -0.85].flatMap((x) => [
+  ...[0.35, -0.35, 0.7, -0.7].flatMap((x) => [
     { x, y: 1 },
     { x, y: -1 },
   ]),
 ];
 const CALLOUT_DIRECTIONS = listRingPoints({ x: 0, y: 0 }, 1, CALLOUT_DIRECTION_COUNT);
 
-function getRectBeside(
-  circle: Circle,
-  { width, height }: Size,
-  direction: Point,
+export interface LabelRequest {
+  circle: Circle;
+  size: Size;
+  /** The label stays inside it. */
+  frame: Rect;
+}
+
+function listCandidates(
+  { circle, size, frame }: LabelRequest,
+  directions: readonly Point[],
   gap: number,
-): Rect {
-  return {
-    x: circle.x + direction.x * (circle.radius + gap + width / 2) - width / 2,
-    y: circle.y + direction.y * (circle.radius + gap + height / 2) - height / 2,
-    width,
-    height,
-  };
+): Rect[] {
+  const { width, height } = size;
+  return directions
+    .map((direction) => ({
+      x: circle.x + direction.x * (circle.radius + gap + width / 2) - width / 2,
+      y: circle.y + direction.y * (circle.radius + gap + height / 2) - height / 2,
+      width,
+      height,
+    }))
+    .filter((rect) => isRectInside(rect, frame));
 }
 
 /** Reserves room for labels inside `area`, so that none covers a node or an earlier label. */
@@ -50,7 +60,7 @@ export class LabelPlacer {
 
   constructor(
     nodeCircles: readonly Circle[],
-    private readonly area: Rect,
+    readonly area: Rect,
   ) {
     nodeCircles
       .filter((circle) => this.isInArea(circle))
@@ -70,18 +80,20 @@ export class LabelPlacer {
     return rect ?? null;
   }
 
-  reserveAdjacentRect(circle: Circle, size: Size): Rect | null {
-    return this.reserveRect(
-      ADJACENT_DIRECTIONS.map((direction) => getRectBeside(circle, size, direction, NODE_GAP)),
+  /** Prefers a side on which the label hides no edge to one of `neighbors`. */
+  reserveAdjacentRect(request: LabelRequest, neighbors: readonly Point[]): Rect | null {
+    const candidates = listCandidates(request, ADJACENT_DIRECTIONS, NODE_GAP);
+    const clearCandidates = candidates.filter(
+      (rect) =>
+        !neighbors.some((neighbor) => isSegmentCrossingRect(request.circle, neighbor, rect)),
     );
+    return this.reserveRect(clearCandidates) ?? this.reserveRect(candidates);
   }
 
-  /** Reserves the nearest free room at most `maxGap` from `circle`. */
-  reserveCalloutRect(circle: Circle, size: Size, maxGap: number): Rect | null {
+  /** Reserves the nearest free room at most `maxGap` from the node. */
+  reserveCalloutRect(request: LabelRequest, maxGap: number): Rect | null {
     for (let gap = CALLOUT_STEP; gap <= maxGap; gap += CALLOUT_STEP) {
-      const rect = this.reserveRect(
-        CALLOUT_DIRECTIONS.map((direction) => getRectBeside(circle, size, direction, gap)),
-      );
+      const rect = this.reserveRect(listCandidates(request, CALLOUT_DIRECTIONS, gap));
       if (rect) return rect;
     }
     return null;

@@ -85,11 +85,13 @@ export function placeMapLabels(
     radius: radius * scale,
   }));
   const placer = new LabelPlacer(circles, getLabelArea(scaleRect(layout.bounds, scale), viewport));
+  const frames = layout.frames.map((frame) => scaleRect(frame, scale));
   const titles = scene.islands.flatMap((island, index) =>
-    placeIslandTitle(island, scaleRect(getItem(layout.frames, index), scale), placer, measureLabel),
+    placeIslandTitle(island, getItem(frames, index), placer, measureLabel),
   );
   const names = placeNodeLabels(scene, {
     circles,
+    frames,
     placer,
     measureLabel,
     getText: (node) => node.device.displayName,

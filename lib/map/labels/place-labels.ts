@@ -1,3 +1,5 @@
+import { appendToGroup } from '@/lib/util/collections';
+
 import {
   type Circle,
   getNearestPointInRect,
@@ -9,7 +11,7 @@ import {
 import { getItem } from '../get-item';
 import type { MapNode } from '../graph';
 import { isNodeDimmed, type MapScene } from '../scene';
-import type { LabelPlacer } from './label-placer';
+import type { LabelPlacer, LabelRequest } from './label-placer';
 
 export type LabelVariant = 'title' | 'alert_title' | 'primary' | 'secondary' | 'dimmed';
 
@@ -43,7 +45,7 @@ interface LabelRule {
 }
 
 const LABEL_RULES = {
-  borderRouter: { rank: 0, minRadius: 0, maxCalloutGap: 260 },
+  borderRouter: { rank: 0, minRadius: 0, maxCalloutGap: 60 },
   highlighted: { rank: 1, minRadius: 3, maxCalloutGap: 40 },
   culprit: { rank: 2, minRadius: 3, maxCalloutGap: 20 },
   router: { rank: 3, minRadius: 6, maxCalloutGap: 0 },
@@ -52,9 +54,11 @@ const LABEL_RULES = {
   dimmed: { rank: 6, minRadius: 20, maxCalloutGap: 0 },
 } satisfies Record<string, LabelRule>;
 
+/** A border router is always named, if need be this far away and outside its island. */
+const LAST_RESORT_CALLOUT_GAP = 320;
 /** From this radius the user has zoomed in to read names, so any node may have a callout. */
 const CLOSE_UP_RADIUS = 20;
-const CLOSE_UP_CALLOUT_GAP = 60;
+const CLOSE_UP_CALLOUT_GAP = 90;
 
 function getLabelRule(scene: MapScene, { index, symbol }: MapNode): LabelRule {
   if (symbol.kind === 'border_router') return LABEL_RULES.borderRouter;
@@ -83,9 +87,34 @@ export function placeTitle(
   return [{ content, nodeIndex: null, rect, pivot: { x: rect.x, y: rect.y }, calloutStart: null }];
 }
 
+function indexNeighborCircles(
+  { edges }: MapScene,
+  circles: readonly Circle[],
+): Map<number, Circle[]> {
+  const circlesByNode = new Map<number, Circle[]>();
+  edges.forEach(({ fromIndex, toIndex, usage }) => {
+    if (usage === 'spare') return;
+    appendToGroup(circlesByNode, fromIndex, getItem(circles, toIndex));
+    appendToGroup(circlesByNode, toIndex, getItem(circles, fromIndex));
+  });
+  return circlesByNode;
+}
+
+function reserveCallout(placer: LabelPlacer, request: LabelRequest, rule: LabelRule): Rect | null {
+  const isCloseUp = request.circle.radius >= CLOSE_UP_RADIUS;
+  const rect = placer.reserveCalloutRect(
+    request,
+    isCloseUp ? CLOSE_UP_CALLOUT_GAP : rule.maxCalloutGap,
+  );
+  if (rect || rule !== LABEL_RULES.borderRouter) return rect;
+  return placer.reserveCalloutRect({ ...request, frame: placer.area }, LAST_RESORT_CALLOUT_GAP);
+}
+
 interface NodeLabelOptions {
   /** Parallel to the scene's nodes, in points. */
   circles: readonly Circle[];
+  /** Parallel to the scene's islands, in points. Without them, labels may go anywhere. */
+  frames?: readonly Rect[];
   placer: LabelPlacer;
   measureLabel: MeasureLabel;
   getText: (node: MapNode) => string;
@@ -94,24 +123,28 @@ interface NodeLabelOptions {
 /** Names as many nodes as there is room for, the most important first. */
 export function placeNodeLabels(
   scene: MapScene,
-  { circles, placer, measureLabel, getText }: NodeLabelOptions,
+  { circles, frames, placer, measureLabel, getText }: NodeLabelOptions,
 ): PlacedLabel[] {
-  return scene.nodes
-    .map((node) => ({
-      node,
-      circle: getItem(circles, node.index),
-      rule: getLabelRule(scene, node),
-    }))
+  const neighborsByNode = indexNeighborCircles(scene, circles);
+  return scene.islands
+    .flatMap(({ nodes }, islandIndex) =>
+      nodes.map((node) => ({
+        node,
+        circle: getItem(circles, node.index),
+        frame: frames?.[islandIndex] ?? placer.area,
+        rule: getLabelRule(scene, node),
+      })),
+    )
     .filter(({ circle, rule }) => circle.radius >= rule.minRadius && placer.isInArea(circle))
     .sort((first, second) => first.rule.rank - second.rule.rank)
-    .flatMap(({ node, circle, rule }): PlacedLabel[] => {
+    .flatMap(({ node, circle, frame, rule }): PlacedLabel[] => {
       const content = { text: getText(node), variant: getLabelVariant(scene, node) };
-      const size = measureLabel(content);
-      const closeUpGap = circle.radius >= CLOSE_UP_RADIUS ? CLOSE_UP_CALLOUT_GAP : 0;
-      const adjacentRect = placer.reserveAdjacentRect(circle, size);
-      const rect =
-        adjacentRect ??
-        placer.reserveCalloutRect(circle, size, Math.max(rule.maxCalloutGap, closeUpGap));
+      const request = { circle, frame, size: measureLabel(content) };
+      const adjacentRect = placer.reserveAdjacentRect(
+        request,
+        neighborsByNode.get(node.index) ?? [],
+      );
+      const rect = adjacentRect ?? reserveCallout(placer, request, rule);
       if (!rect) return [];
       const pivot = getNearestPointInRect(rect, circle);
       const angle = Math.atan2(pivot.y - circle.y, pivot.x - circle.x);

@@ -1,66 +1,95 @@
 import { groupBy } from '@/lib/util/collections';
 
-import { getCircleBounds, getUnionBounds, type Rect } from '../geometry';
+import type { Rect } from '../geometry';
 import { getItem } from '../get-item';
 import type { MapGraph, MapLayout } from '../graph';
 import { listClusterComponents } from './clusters';
-import { addIslandFrames, estimateUnitsPerPoint, getIslandFrame } from './island-frames';
+import {
+  addFrames,
+  getContentBounds,
+  getMapBounds,
+  getMinimalFrame,
+  ISLAND_GAP,
+  MAP_ASPECT_RATIO,
+  REFERENCE_VIEWPORT,
+} from './island-frames';
 import { packRects } from './pack-rects';
 import { placeComponent, type PlacedNode } from './place-component';
 
-/** Width over height of the map's area on an upright phone. */
-const MAP_ASPECT_RATIO = 0.72;
-/** An island that holds most of the home is square. The others are wide, to fit in a row below it. */
-const MINOR_ISLAND_ASPECT_RATIO = 2.6;
-const NETWORK_COMPONENT_GAP = 56;
+/** An island that holds most of the home is upright. The others are wide, to fit in rows below it. */
+const MAIN_ISLAND_ASPECT_RATIO = 0.9;
+const MINOR_ISLAND_ASPECT_RATIO = 1.8;
+const NETWORK_COMPONENT_GAP = 72;
 const GROUP_COMPONENT_GAP = 26;
-/** In points at the fit scale. */
-const ISLAND_GAP = 10;
+/** Frames grow with the map and the map with its frames, which converges in this many passes. */
+const FRAME_PASS_COUNT = 3;
+const MIN_UNITS_PER_POINT = 0.75;
 
-interface NodeGroup {
-  nodes: PlacedNode[];
-  bounds: Rect;
-}
-
-function getContentBounds(nodes: readonly PlacedNode[]): Rect {
-  return getUnionBounds(nodes.map(getCircleBounds));
-}
-
-function packGroups(groups: readonly NodeGroup[], gap: number, aspectRatio: number): PlacedNode[] {
-  const targets = packRects(
-    groups.map((group) => group.bounds),
-    gap,
-    aspectRatio,
-  );
-  return groups.flatMap(({ nodes, bounds }, groupIndex) => {
-    const target = getItem(targets, groupIndex);
+/** Moves each group of nodes by the offset from its rectangle in `sources` to that in `targets`. */
+function translateGroups(
+  groups: readonly PlacedNode[][],
+  sources: readonly Rect[],
+  targets: readonly Rect[],
+): PlacedNode[] {
+  return groups.flatMap((nodes, groupIndex) => {
+    const [source, target] = [getItem(sources, groupIndex), getItem(targets, groupIndex)];
+    // Whole numbers keep saved positions short.
     return nodes.map(({ index, x, y, radius }) => ({
       index,
-      x: x + target.x - bounds.x,
-      y: y + target.y - bounds.y,
+      x: Math.floor(x + target.x - source.x),
+      y: Math.floor(y + target.y - source.y),
       radius,
     }));
   });
 }
 
+/** The nodes of each island, in coordinates of its own. */
+function placeIslandContents(graph: MapGraph): PlacedNode[][] {
+  const edgesByOrigin = groupBy(graph.edges, (edge) => edge.fromIndex);
+  return graph.islands.map(({ kind, nodes }) => {
+    const edges = nodes.flatMap((node) => edgesByOrigin.get(node.index) ?? []);
+    const aspectRatio =
+      nodes.length > graph.nodes.length / 2 ? MAIN_ISLAND_ASPECT_RATIO : MINOR_ISLAND_ASPECT_RATIO;
+    const components = listClusterComponents(nodes, edges).map((clusters) =>
+      placeComponent(clusters, aspectRatio),
+    );
+    const bounds = components.map(getContentBounds);
+    const gap = kind === 'group' ? GROUP_COMPONENT_GAP : NETWORK_COMPONENT_GAP;
+    return translateGroups(
+      components,
+      bounds,
+      packRects(bounds, { gap, aspectRatio, isSpread: kind !== 'group' }),
+    );
+  });
+}
+
+function packIslands(
+  graph: MapGraph,
+  contentBounds: readonly Rect[],
+  unitsPerPoint: number,
+): { sources: Rect[]; targets: Rect[] } {
+  const sources = graph.islands.map((island, index) =>
+    getMinimalFrame(island, getItem(contentBounds, index), unitsPerPoint),
+  );
+  const gap = ISLAND_GAP * unitsPerPoint;
+  return {
+    sources,
+    targets: packRects(sources, { gap, aspectRatio: MAP_ASPECT_RATIO, isSpread: true }),
+  };
+}
+
 /** Lays out a graph from nothing. The same graph always gives the same layout. */
 export function computeLayout(graph: MapGraph): MapLayout {
-  const unitsPerPoint = estimateUnitsPerPoint(graph);
-  const edgesByOrigin = groupBy(graph.edges, (edge) => edge.fromIndex);
-  const islandGroups = graph.islands.map((island): NodeGroup => {
-    const edges = island.nodes.flatMap((node) => edgesByOrigin.get(node.index) ?? []);
-    const components = listClusterComponents(island.nodes, edges)
-      .map(placeComponent)
-      .map((nodes) => ({ nodes, bounds: getContentBounds(nodes) }));
-    const nodes = packGroups(
-      components,
-      island.kind === 'group' ? GROUP_COMPONENT_GAP : NETWORK_COMPONENT_GAP,
-      island.nodes.length > graph.nodes.length / 2 ? 1 : MINOR_ISLAND_ASPECT_RATIO,
-    );
-    return { nodes, bounds: getIslandFrame(island, getContentBounds(nodes), unitsPerPoint) };
-  });
-  const circles = packGroups(islandGroups, ISLAND_GAP * unitsPerPoint, MAP_ASPECT_RATIO)
+  const contents = placeIslandContents(graph);
+  const contentBounds = contents.map(getContentBounds);
+  let unitsPerPoint = MIN_UNITS_PER_POINT;
+  for (let pass = 0; pass < FRAME_PASS_COUNT; pass++) {
+    const { width } = getMapBounds(packIslands(graph, contentBounds, unitsPerPoint).targets);
+    unitsPerPoint = Math.max(MIN_UNITS_PER_POINT, width / REFERENCE_VIEWPORT.width);
+  }
+  const { sources, targets } = packIslands(graph, contentBounds, unitsPerPoint);
+  const circles = translateGroups(contents, sources, targets)
     .sort((first, second) => first.index - second.index)
-    .map(({ x, y, radius }) => ({ x: Math.floor(x), y: Math.floor(y), radius }));
-  return addIslandFrames(graph, circles);
+    .map(({ x, y, radius }) => ({ x, y, radius }));
+  return addFrames(graph, circles, unitsPerPoint);
 }

@@ -5,6 +5,7 @@ import { getItem } from '../get-item';
 import { type MapNode, NODE_RADII } from '../graph';
 import { getClusterRadius, placeChildren } from './child-rings';
 import type { Cluster } from './clusters';
+import { rotateToFit } from './rotate-to-fit';
 import { separateCircles } from './separate-circles';
 import { placeByStress, type WeightedEdge } from './stress';
 
@@ -56,8 +57,8 @@ function placeClusters(clusters: readonly Cluster[]): Circle[] {
 }
 
 /** Places the parents of a connected component by stress, then each one's children around it. */
-export function placeComponent(clusters: readonly Cluster[]): PlacedNode[] {
-  const centers = placeClusters(clusters);
+export function placeComponent(clusters: readonly Cluster[], aspectRatio: number): PlacedNode[] {
+  const centers = rotateToFit(placeClusters(clusters), aspectRatio);
   const nextHopCenters = clusters.map(({ parent, neighbors }) => {
     const nextHop = neighbors.find(
       ({ edge }) => edge.usage !== 'spare' && edge.fromIndex === parent.index,

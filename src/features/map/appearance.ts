@@ -52,6 +52,7 @@ export function getEdgeAppearance({
   level,
   usage,
 }: Pick<MapEdge, 'level' | 'usage'>): EdgeAppearance {
+  if (usage === 'last_known') return { color: SIGNAL_COLORS.unknown, ...LEVEL_STROKES.unknown };
   const stroke = usage === 'spare' ? { width: 1.1, opacity: 0.4 } : LEVEL_STROKES[level];
   return { color: SIGNAL_COLORS[level], ...stroke };
 }

@@ -62,6 +62,7 @@ export function createTextSprite(fonts: MapFonts, text: string, style: TextStyle
     }
     paragraph.paint(canvas, (width - maxWidth) / 2, 0);
   });
+  paragraph.dispose();
   return { picture, width, height };
 }
 

@@ -102,9 +102,9 @@ function buildEdgeMesh(scene: SpatialScene): SceneMesh {
 }
 
 function buildLevelMeshes({ levels, levelRadius }: SpatialScene): SceneMesh[] {
-  const instances = levels.map(({ hopCount, height }) => ({
+  const instances = levels.map(({ height }) => ({
     matrix: createUniformMatrix(new Vector3(0, height, 0), levelRadius),
-    color: new Color(hopCount === 0 ? colors.accent : colors.unknownText),
+    color: new Color(height === 0 ? colors.accent : colors.unknownText),
   }));
   const createFlatMesh = (geometry: BufferGeometry, opacity: number): SceneMesh =>
     createMesh(

@@ -1,4 +1,4 @@
-import { AdditiveBlending, ShaderMaterial } from 'three';
+import { AdditiveBlending, BackSide, ShaderMaterial } from 'three';
 
 const VERTEX_SHADER = `
   varying vec3 vOrbColor;
@@ -43,6 +43,8 @@ export function createGlowMaterial(): ShaderMaterial {
     vertexShader: VERTEX_SHADER,
     fragmentShader: createFragmentShader('0.9 * (1.0 - offset) * (1.0 - offset)'),
     blending: AdditiveBlending,
+    // The orb hides the far side of its glow, and so keeps its own colour.
+    side: BackSide,
     transparent: true,
     depthWrite: false,
   });

@@ -13,7 +13,7 @@ const INITIAL_AZIMUTH = -0.5;
 const MIN_POLAR_ANGLE = 0.1;
 const MAX_POLAR_ANGLE = 1.65;
 const RADIANS_PER_POINT = 0.008;
-const FIT_MARGIN_FACTOR = 1.08;
+const FIT_MARGIN_FACTOR = 1.14;
 // In map units.
 const MIN_DISTANCE = 260;
 const MIN_FOCUS_EXTENT = 130;
