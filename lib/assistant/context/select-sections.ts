@@ -30,8 +30,8 @@ const MAX_PROFILE_COUNT = 3;
 
 /** They fill what space is left, so that a misread topic still leaves the model the main facts. */
 const OVERVIEW_LISTS: [buildList: ListBuilder, maxItemCount: number][] = [
-  [listFindings, 6],
   [listGrades, 4],
+  [listFindings, 6],
   [listOffline, 12],
   [listNetworks, 4],
   [listWeakConnections, 3],
@@ -88,10 +88,7 @@ function buildTopicLists(scope: FactScope, topics: readonly Topic[]): FactSectio
 }
 
 function selectLists(scope: FactScope, topics: readonly Topic[], query: Query): SelectedSections {
-  const backgroundLists = [
-    ...(scope.isWholeHome ? [] : [listFindings, listWeakConnections, listDevices]),
-    ...topics.flatMap((topic) => FACTS_BY_TOPIC[topic].backgroundLists ?? []),
-  ];
+  const backgroundLists = scope.isWholeHome ? [] : [listFindings, listWeakConnections, listDevices];
   return {
     main: buildTopicLists(scope, topics),
     related: buildTopicLists(scope, query.secondaryTopics).map(limitItems),
@@ -120,6 +117,7 @@ export function selectSections(quoted: QuotedReport, query: Query): SelectedSect
     ...buildList(homeScope),
     maxItemCount,
   }));
+  const supplements = topics.flatMap((topic) => FACTS_BY_TOPIC[topic].supplement?.(scope) ?? []);
   const findingKinds = scope.isWholeHome ? listFindingKinds(topics) : [];
   const evidence = [
     listFindingEvidence(scope, findingKinds.length > 0 ? findingKinds : undefined),
@@ -129,6 +127,8 @@ export function selectSections(quoted: QuotedReport, query: Query): SelectedSect
   return {
     main: query.asksForCause ? mainWithEvidence : main,
     related,
-    background: [...background, ...overview, ...evidence],
+    background: scope.isWholeHome
+      ? [...overview, ...supplements, ...evidence]
+      : [...background, ...supplements, ...evidence, ...overview],
   };
 }

@@ -15,7 +15,8 @@ interface TopicFacts {
   fact?: deviceFacts.DeviceFact;
   /** The answer for several devices or the whole home. */
   lists: ListBuilder[];
-  backgroundLists?: ListBuilder[];
+  /** Added where space is left. */
+  supplement?: ListBuilder;
   findingKinds?: FindingKind[];
 }
 
@@ -51,7 +52,7 @@ export const FACTS_BY_TOPIC: Record<Topic, TopicFacts> = {
   signal: {
     fact: connectionFacts.describeSignalFact,
     lists: [meshLists.listWeakConnections],
-    backgroundLists: [meshLists.listWeakestSignals],
+    supplement: meshLists.listWeakestSignals,
     findingKinds: ['interference', 'weak_link_in_use'],
   },
   fabrics: {
@@ -86,7 +87,7 @@ export const FACTS_BY_TOPIC: Record<Topic, TopicFacts> = {
       (scope) => (scope.isWholeHome ? homeLists.listGrades : deviceLists.listDevices)(scope),
       homeLists.listFindings,
     ],
-    backgroundLists: [deviceLists.listLowestScores],
+    supplement: deviceLists.listLowestScores,
   },
   inventory: { lists: [deviceLists.listDevices, homeLists.describeInventory] },
 };

@@ -52,13 +52,13 @@ const VERBS = `
   watch_out beat tank hit knock kick mess sort_of throw drive deliver register refresh sync
   log record enter join rejoin restore revive tweak adjust relocate reposition position arrange
   address attend tend contribute complain agree disagree apply provide offer share spread stretch
-  extend walk dig hide hang freeze stall bounce choke suck fed_up
+  extend walk dig hide hang freeze stall bounce choke suck fed_up remind repeat search sum
 `;
 
 const ADJECTIVES = `
   whole entire last latest previous current recent right left front main top middle upper quick brief
   short long simple plain english big small little large huge tiny major minor high higher low lower
-  longer shorter bigger biggest largest safest simplest smaller full empty spare extra old older close closer easy easier hard sure
+  longer shorter bigger biggest largest safest simpler simplest smaller full empty spare extra old older close closer easy easier hard sure
   true real able possible worth safe smart powered mains specific particular single maximum minimum
   max min sudden curious afraid usual actual certain general annoying crazy nuts mad insane stupid
   dumb useless hopeless silly lazy grumpy moody sad tired sick obvious notable noteworthy significant

@@ -35,7 +35,11 @@ function inflectWord(baseForm: string, suffix: string): string {
 function listCandidates(word: string, index: DeviceIndex): string[] {
   const baseForms = [...index.words, ...getLexicon().words].filter((form) => form[0] === word[0]);
   const suffix = INFLECTION.exec(word)?.[0];
-  return suffix ? [...baseForms, ...baseForms.map((form) => inflectWord(form, suffix))] : baseForms;
+  if (!suffix) return baseForms;
+  const inflectedForms = baseForms
+    .filter((form) => getLexicon().meaningsByText.get(form)?.type !== 'neutral')
+    .map((form) => inflectWord(form, suffix));
+  return [...baseForms, ...inflectedForms];
 }
 
 function isKnownWord(word: string, index: DeviceIndex): boolean {

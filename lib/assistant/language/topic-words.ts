@@ -8,12 +8,12 @@ export const TOPIC_WORDS: Record<Topic, { specific: string; general: string }> =
   dependents: {
     specific: `unplug single_point point_of_failure redundancy bottleneck route_through_it`,
     general: `depend dependent rely reliant children child hang_off what_if happen_if
-      happen_when safely remove take_out take_away get_rid affect knock_on carry serve relay load
-      important essential busiest backup pull`,
+      happen_when safely_turn safely_switch remove take_out take_away get_rid affect knock_on carry serve relay load
+      important essential busiest backup come_out without`,
   },
   battery: {
     specific: `battery batt coin_cell out_of_juice`,
-    general: `charge recharge juice flat drain running_low run_out power_left low_on_power
+    general: `charge recharge juice empty flat drain running_low run_out power_left low_on_power
       power_level`,
   },
   changes: {
@@ -48,7 +48,7 @@ export const TOPIC_WORDS: Record<Topic, { specific: string; general: string }> =
       connection connectivity laggy repeater`,
     general: `weak weaker weakest slow slower slowest slowly lag sluggish delay latency late faint
       poor poorest patchy spotty shaky marginal link distance reception range strength strong
-      stronger too_far secs seconds_to hanging_on takes_forever takes_ages ages so_long react responsive struggle retry loss lose
+      stronger where_should where_to_put ghz borderline too_far secs seconds_to hanging_on takes_forever takes_ages ages so_long react responsive struggle retry loss lose
       losing packet frame message noise noisy congested congestion crowded jam radio neighbour
       neighbor hear bars extender booster fast faster speed_up`,
   },
@@ -88,7 +88,7 @@ export const TOPIC_WORDS: Record<Topic, { specific: string; general: string }> =
   },
   lowest_score: {
     specific: `lowest_score worst_score lowest_grade worst_grade low_score bad_grade`,
-    general: `worst worse lowest bottom least drag pulling_down bringing_down below under underperform
+    general: `worst worse lowest bottom least drag pull bringing_down below under underperform
       offender`,
   },
   highest_score: {

@@ -13,7 +13,8 @@ import { correctSpelling } from '../language/spelling';
 import type { Term } from '../language/terms';
 import { splitWords } from '../language/words';
 import { type Topic, TOPICS } from '../topics';
-import { isInScope } from './decide-scope';
+import { isOffTopicRequest, isUnanswerableRequest } from './off-topic-requests';
+import { hasScanEvidence } from './scan-evidence';
 
 export const MAX_QUESTION_LENGTH = 300;
 
@@ -40,7 +41,7 @@ export interface PreviousTurn {
 }
 
 const CONTINUATION =
-  /^(and|but|so|also|what about|how about)\b|^(why|how come|how so|which|where|when|since when|how long|really|what else|go on|(tell me |show me )?more|(can you |please )?(explain|elaborate)|details?|are you sure|what now|what next|then what)( \S+){0,2}$/;
+  /^(and|but|so|also|what about|how about)\b|^(why|how come|how so|which|where|when|since when|how long|really|what else|i do not (understand|get|follow)|go on|simpler|shorter|again|(tell me |show me )?more|(can you |please )?(explain|elaborate)|details?|are you sure|what now|what next|then what)( \S+){0,2}$/;
 const PRONOUN = /\b(it|its|that|this(?! week| morning| scan)|they|them|their|in there)\b/;
 const CAUSE_QUESTION = /\b(why|how come|caus\w+|reason|evidence)\b/;
 const DEMONSTRATIVE = /\b(those|these|of them|(that|this) (one|device|thing))\b/;
@@ -98,15 +99,17 @@ export function interpretQuestion(
   previous: PreviousTurn | null,
 ): Query | null {
   const index = buildDeviceIndex(report.devices);
-  const words = splitWords(question.slice(0, MAX_QUESTION_LENGTH)).map((word) =>
-    correctSpelling(word, index),
-  );
+  const typedWords = splitWords(question.slice(0, MAX_QUESTION_LENGTH));
+  const words = typedWords.map((word) => correctSpelling(word, index));
   const terms = parseTerms(words, index);
+  // A correction can reveal a request ("trun on") or hide one ("blink" becomes "blind").
+  if (isOffTopicRequest(terms) || isUnanswerableRequest(parseTerms(typedWords, index))) return null;
+
   const text = words.join(' ');
   const refersBack = DEMONSTRATIVE.test(text) || (PRONOUN.test(text) && !mentionsWholeHome(terms));
   const continues = CONTINUATION.test(text) && !mentionsWholeHome(terms);
   const isFollowUp = previous !== null && (refersBack || continues);
-  if (!isInScope(terms, isFollowUp)) return null;
+  if (!hasScanEvidence(terms, isFollowUp)) return null;
 
   const query: Query = {
     ...findTopics(terms),

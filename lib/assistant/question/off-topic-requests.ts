@@ -25,7 +25,7 @@ const READING = listAlternatives(`temperature temp humidity air_quality energy e
   kwh brightness colou?r volume degrees consum\\w+ warm(?:er|est)? cold(?:er|est)? hot(?:ter|test)?
   feed footage video recordings? humid bright(?:er|est)? too_dark`);
 const DEVICE_STATE =
-  listAlternatives('on off open closed shut locked unlocked playing armed') + TAG;
+  listAlternatives('on off open closed shut locked unlocked playing running armed') + TAG;
 const PRICE_WORD = listAlternatives(`prices? costs? cheap(?:er|est)? expensive affordable budget
   discounts? deals on_sale warranty reviews dollars euros pounds released? coming_out sells?`);
 const PRAISE = listAlternatives('best good great decent top better recommended ideal popular');
@@ -41,10 +41,10 @@ const CONCEPT =
 const CONCEPTS = `(?:an? )?(?:${CONCEPT} )?${CONCEPT}`;
 
 /** Requests that a scan cannot meet, even where they name one of its devices. */
-const isUnanswerableRequest = createMatcher([
+const asksForOtherService = createMatcher([
   // Commands.
   `${REQUEST_START}${CONTROL_VERB}${TAG} (?!${NOT_AN_OBJECT}\\b)${WORD}`,
-  `${REQUEST_START}${TASK_VERB}(?!#)`,
+  `${REQUEST_START}${TASK_VERB}(?!#| (?:me )?(?:what|which|why|that again|my (?:score|mesh|network)|the (?:mesh|network|scan is)))`,
   `^(?:i (?:want|need|like) )?(?:all |the |my )*(?:\\S*#\\w+ )+(?:${DEVICE_STATE}|out|to \\d+.*)(?: ,)?(?: please| now)?$`,
   '(?:blinds?|shades?|curtains?)#kind (?:up|down)$',
   '^what is \\d\\S*$|\\d+ (?:(?:times|plus|minus|x|divided by|percent of) )?\\d+$',
@@ -54,7 +54,7 @@ const isUnanswerableRequest = createMatcher([
   `(?:which|what|where) .*(?:buy|purchase|should i (?:get|choose|pick))|worth (?:buying|getting|it|the money)|how much .* worth|how much (?:is|are|for) (?:an?|it|they|new)`,
   `(?:need|want|looking for|shopping for|getting) (?:a|some) new (?:${WORD} )?${PRODUCT}`,
   `(?:recommend|suggest) (?:me )?(?:an?|some) (?:${WORD} ){0,3}${PRODUCT}`,
-  `${PRODUCT} (?:do|would) you recommend|best for|(?:which|what) (?:${WORD} )*${WORD}#kind (?:is|are) (?:the )?best${END}|(?:next|new) (?:generation|gen|model)|(?:upgrade|switch) to|(?:which|what) (?:brand|model|make) (?:is|should)(?! (?:the|my|#name|it|this|that)\\b)`,
+  `${PRODUCT} (?:do|would) you recommend|best for|(?:which|what) (?:${WORD} )*${WORD}#kind (?:is|are) (?:the )?best${END}|(?:next|new) (?:generation|gen|model)|(?:upgrade|switch) to|(?:which|what) (?:brand|model|make) (?:should|is (?:the )?(?:${PRAISE}|most))`,
   `(?<!(?:my|our) )${PRAISE} (?:(?!(?:my|our|the|of|for|on|in|to|with|than|at|is|are) )${WORD} ){0,2}${PRODUCT}`,
   // Instructions for setting something up.
   `(?:how (?:do|can|would|should) (?:i|you|we)|how to|help me|steps to|way to) ${SETUP_VERB}`,
@@ -70,7 +70,7 @@ const isUnanswerableRequest = createMatcher([
 const asksForDeviceState = createMatcher([
   `${READING}${TAG}(?![^ ]| ${WORD}#kind)`,
   'how much power (?!.*left)\\w+|(?:most|much) power|power (?:usage|use|draw)',
-  `^(?:is|are|did i leave) (?!anything|something|.* (?:cut|and) o).* ${DEVICE_STATE}(?: right now| now| or \\w+| in .*)?$`,
+  `^(?:is|are|did i leave) (?!anything|something|.* (?:cut off|and off|and running)).* ${DEVICE_STATE}(?: right now| now| or \\w+| in .*)?$`,
   `(?:is|are) (?:still |currently |left |switched |turned )?(?!off$)${DEVICE_STATE}(?: right now| now| in .*)?$`,
   `(?:anyone|anybody|someone|somebody|who is) (?:(?:at )?home|(?:in|at) the)|(?:there|any) (?:motion|movement)${TAG}(?![^ ])`,
   '(?:did|has) (?:some|any)(?:one|body)|playing(?! up)|opened|(?:un|door_)?locked|did i (?:lock|close|shut|leave|put)|set to|automations?|scenes?|routines?|timer',
@@ -84,7 +84,7 @@ const isGeneralQuestion = createMatcher([
   `what is (?:considered )?an?|(?:do|does|can|should|will) an?(?! .*(?:help|fix|improve|solve))`,
   `(?:do|can|should|will) (?:matter |${WORD}#(?:transport|name_part|kind) )*(?:${PRODUCT}|batteries)`,
   `(?<!(?:any|the|many|another) )smart (?:${PRODUCT}|homes?)(?! (?:is|are) (?:offline|online|down|weak|not))`,
-  `${TECHNOLOGY} (?:\\d\\S*|protocol|technology)|(?:are|do|can) thread networks`,
+  `${TECHNOLOGY} (?:\\d\\S*|protocol|technology|group|alliance)|(?:are|do|can) thread networks`,
   'latest (?:\\S+ )?version|(?:1[5-9]|20)\\d\\d',
   'how (?:to|(?:do|can|should) (?:i|you))(?!.* (?:it|that|this|them|these|those|the|an a|signal|coverage|reliability|stability|weak|interference|score)\\b)',
   'differences? between|pros and cons|advantages?|benefits?|history of|invented|alternatives?',
@@ -133,14 +133,18 @@ function isAboutWifiItself(terms: readonly Term[], taggedText: string): boolean 
   );
 }
 
+export function isUnanswerableRequest(terms: readonly Term[]): boolean {
+  const text = formatTaggedText(terms);
+  return asksForOtherService(text) || (asksForDeviceState(text) && !reportsFault(terms));
+}
+
 /** Recognises by their form the requests that use the field's words but are not about the scan. */
 export function isOffTopicRequest(terms: readonly Term[]): boolean {
   const text = formatTaggedText(terms);
   const isGeneral = isGeneralQuestion(text) || (hasTechnologySubject(text) && !asksForStatus(text));
   return (
-    isUnanswerableRequest(text) ||
+    isUnanswerableRequest(terms) ||
     isAboutWifiItself(terms, text) ||
-    (asksForDeviceState(text) && !reportsFault(terms)) ||
     (isGeneral && !refersToOwnHome(text))
   );
 }

@@ -18,7 +18,7 @@ import { describeLinkMetrics, describeRssi, HOP_MEDIUM_LABELS } from '../links';
 import { getNetworkName } from '../mesh';
 import type { DeviceFact } from './device-facts';
 
-const MAX_NAME_COUNT = 6;
+const MAX_NAME_COUNT = 5;
 
 export const describeSignalFact: DeviceFact = (report, device) => {
   const [hop, nextHop] = buildProtocolPath(report, device);

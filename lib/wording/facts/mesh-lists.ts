@@ -20,8 +20,12 @@ import {
   createSection,
   type FactScope,
   type FactSection,
+  limitItems,
   rankDevices,
 } from './fact-section';
+
+/** Each router's fact names several devices, so it is long. */
+const MAX_BUSY_ROUTER_COUNT = 5;
 
 function isWeakConnection({ fartherDeviceId, cause }: WeakLink): boolean {
   return fartherDeviceId !== null && cause !== 'retries_only';
@@ -58,7 +62,7 @@ export function listWeakConnections(scope: FactScope): FactSection {
   if (connections.length > 0) {
     const subject = formatCount(connections.length, 'device');
     const summary = `${subject}${among} ${connections.length === 1 ? 'connects' : 'connect'} over a weak link.`;
-    return createSection(summary, connections, describeItem);
+    return limitItems(createSection(summary, connections, describeItem));
   }
   const isInScope = createScopeFilter(scope);
   const others = listWeakLinks(scope.report).filter(
@@ -69,7 +73,7 @@ export function listWeakConnections(scope: FactScope): FactSection {
       ? ` ${formatCount(others.length, 'weak link is', 'weak links are')} spare, last known or only retrying.`
       : '';
   const summary = `No device${among} is known to rely on a weak link.${remainder}`;
-  return createSection(summary, others, describeItem);
+  return limitItems(createSection(summary, others, describeItem));
 }
 
 function listBySignal(scope: FactScope, order: 'weakest' | 'strongest'): FactSection {
@@ -105,7 +109,8 @@ export function listBusiestRouters(scope: FactScope): FactSection {
     routers.length > 0
       ? 'Routers that others depend on, busiest first:'
       : 'No device is known to depend on them.';
-  return createRanking(scope, summary, routers, describeDependentsFact);
+  const ranking = createRanking(scope, summary, routers, describeDependentsFact);
+  return { ...ranking, maxItemCount: MAX_BUSY_ROUTER_COUNT };
 }
 
 export function listNetworks({ report }: FactScope): FactSection {

@@ -1,6 +1,6 @@
 import { splitTerms, type Term } from '../language/terms';
 import { isBreak } from '../language/words';
-import { isOffTopicRequest, reportsFault } from './off-topic-requests';
+import { reportsFault } from './off-topic-requests';
 import { formatTaggedText } from './patterns';
 
 /** Evidence that the subject is the user's mesh: bare, after "which" or "any", after "my" or "the". */
@@ -19,8 +19,7 @@ const IMPLIED_SUBJECT_WEIGHT = 0.5;
 const INTERFERENCE_WEIGHT = 3.5;
 const SPECIFIC_TOPIC_WEIGHT = 2;
 const GENERAL_TOPIC_WEIGHT = 1;
-/** A fault reported of a definite device is what the assistant is for. */
-const FAULT_REPORT_BONUS = 1;
+const DESCRIBED_DEVICE_BONUS = 1;
 
 const FOREIGN_WORD_PENALTY = 4;
 const UNKNOWN_SUBJECT_PENALTY = 3;
@@ -28,8 +27,7 @@ const UNKNOWN_NOUN_PENALTY = 2;
 const UNKNOWN_WORD_PENALTY = 1;
 /** A long, chatty question about a device stays in scope however many of its words are unknown. */
 const MAX_UNKNOWN_PENALTY = 3;
-/** One clause with this margin puts a question in scope, whatever story the others tell. */
-const MIN_CLAUSE_MARGIN = 2.5;
+const DECISIVE_CLAUSE_MARGIN = 2.5;
 
 type Definiteness = 'bare' | 'quantified' | 'definite';
 
@@ -38,9 +36,13 @@ const QUANTIFIER = /^(which|what|any|all|every|each|some|how many|anything|every
 const FUNCTION_WORD = /^(an?|is|are|was|do|does|of|in|on|at|to|for|with|and|or|about|[.,])$/;
 const MAX_MODIFIER_COUNT = 3;
 
-const SMALL_TALK = /\b(you|u|your)\b|^\S*( \S+)?$/;
+/** A question of three words or more that does not address the assistant. */
+const OPEN_QUESTION =
+  /^(?!.*\b(you|u|your)\b)((so|ok|and|but|hi|hey|please|,) )*(what|which|who|where|why|how|is|are|am|was|did|do|does|has|have|should|can|any|tell|show|give|explain)( \S+){2}/;
+/** Stems of topic words that also name something of the user's. */
+const TOPIC_NOUN = /^(link|signal|connect|grade|coverag|rout)$/;
 const SUBJECT_POSITION = /\b(my|our|how (to|(do|can|should) (i|you|we)))$/;
-const NOUN_POSITION = /(\b(the|an?|of|for|in|at|about|with|from)|#room|\ban? \w+)$/;
+const NOUN_POSITION = /(^|\b(the|an?|of|for|in|at|about|with|from)|#room|\ban? \w+)$/;
 
 /** Read from the word that starts the noun phrase of the term at `index`. */
 function findDefiniteness(terms: readonly Term[], index: number): Definiteness {
@@ -52,9 +54,13 @@ function findDefiniteness(terms: readonly Term[], index: number): Definiteness {
   return 'bare';
 }
 
+function getSubjectType({ type, text, stem }: Term): Term['type'] {
+  if (/\bscan$/.test(text)) return 'mesh';
+  return TOPIC_NOUN.test(stem) ? 'vague_subject' : type;
+}
+
 function weighSubject(term: Term, index: number, terms: readonly Term[]): number {
-  const type = /\bscan$/.test(term.text) ? 'mesh' : term.type;
-  return SUBJECT_WEIGHTS[type]?.[findDefiniteness(terms, index)] ?? 0;
+  return SUBJECT_WEIGHTS[getSubjectType(term)]?.[findDefiniteness(terms, index)] ?? 0;
 }
 
 function weighTopic(term: Term): number {
@@ -74,30 +80,41 @@ function getUnknownPenalty(term: Term, index: number, terms: readonly Term[]): n
     : UNKNOWN_WORD_PENALTY;
 }
 
-/** The best subject and topic, less the words that neither the lexicon nor the scan accounts for. */
-function computeMargin(terms: readonly Term[], hasImpliedSubject: boolean): number {
-  const subjectWeight = Math.max(0, ...terms.map(weighSubject));
-  const topicWeight = Math.max(0, ...terms.map(weighTopic));
+/** A definite device counts for more when it is given a room or a fault. */
+function getDeviceBonus(terms: readonly Term[]): number {
   const hasDefiniteDevice = terms.some(
     ({ type }, index) =>
       (type === 'kind' || type === 'name_part') && findDefiniteness(terms, index) === 'definite',
   );
-  const bonus = hasDefiniteDevice && reportsFault(terms) ? FAULT_REPORT_BONUS : 0;
-  const evidence = subjectWeight + topicWeight + bonus;
+  const hasRoom = terms.some((term) => term.type === 'room');
+  return hasDefiniteDevice && (hasRoom || reportsFault(terms)) ? DESCRIBED_DEVICE_BONUS : 0;
+}
 
+/** The best subject and topic, less the words that neither the lexicon nor the scan accounts for. */
+function computeMargin(terms: readonly Term[], minEvidence: number): number {
+  const subjectWeight = Math.max(0, ...terms.map(weighSubject)) + getDeviceBonus(terms);
+  const topicWeight = Math.max(0, ...terms.map(weighTopic));
   const unknownPenalty = terms.map(getUnknownPenalty).reduce((sum, penalty) => sum + penalty, 0);
   const foreignCount = terms.filter((term) => term.type === 'foreign').length;
   const penalty =
     foreignCount * FOREIGN_WORD_PENALTY + Math.min(unknownPenalty, MAX_UNKNOWN_PENALTY);
-  return Math.max(evidence, hasImpliedSubject ? IMPLIED_SUBJECT_WEIGHT : 0) - penalty;
+  return Math.max(subjectWeight + topicWeight, minEvidence) - penalty;
+}
+
+function hasImpliedSubject(terms: readonly Term[]): boolean {
+  return terms.some((term) => term.type === 'kind') || OPEN_QUESTION.test(formatTaggedText(terms));
 }
 
 /** Off-topic subjects cannot be listed, but the scan's own can, so unknown words count against. */
-export function isInScope(terms: readonly Term[], isFollowUp: boolean): boolean {
-  if (isOffTopicRequest(terms)) return false;
-  const hasImpliedSubject = isFollowUp || !SMALL_TALK.test(formatTaggedText(terms));
-  return (
-    computeMargin(terms, hasImpliedSubject) > 0 ||
-    splitTerms(terms, isBreak).some((clause) => computeMargin(clause, false) >= MIN_CLAUSE_MARGIN)
+export function hasScanEvidence(terms: readonly Term[], isFollowUp: boolean): boolean {
+  const minEvidence = isFollowUp || hasImpliedSubject(terms) ? IMPLIED_SUBJECT_WEIGHT : 0;
+  if (computeMargin(terms, minEvidence) > 0) return true;
+
+  // One clause can carry a question whose other clauses tell a story.
+  const hasOtherSubject = terms.some(
+    (term, index) =>
+      term.type === 'foreign' || getUnknownPenalty(term, index, terms) >= UNKNOWN_NOUN_PENALTY,
   );
+  const minMargin = hasOtherSubject ? DECISIVE_CLAUSE_MARGIN : GENERAL_TOPIC_WEIGHT;
+  return splitTerms(terms, isBreak).some((clause) => computeMargin(clause, 0) >= minMargin);
 }
