@@ -10,7 +10,7 @@ import { type Checkpoint, createCheckpoint } from '@/lib/util/checkpoint';
 import { isSharedScan, readSharedScan } from './shared-scan/read-shared-scan';
 
 export interface DiagnosticsFile extends SourceResult {
-  /** SHA-256 of its bytes. */
+  /** SHA-256 of its parsed content, which a byte order mark or other white space leaves unchanged. */
   hash: string;
 }
 
@@ -51,14 +51,15 @@ export async function readFiles(
   const contents: FileContents = { diagnosticsFiles: [], rejections: [] };
   for (const file of files) {
     try {
-      const bytes = await readBytes(file);
-      const parsed = await parseJsonBytes(bytes, checkpoint);
+      const parsed = await parseJsonBytes(await readBytes(file), checkpoint);
       if (isSharedScan(parsed.value)) {
         if (files.length > 1) throw new SourceError({ code: 'export_with_other_files' });
         return { ...contents, sharedReport: await readSharedScan(parsed.value, checkpoint) };
       }
       const result = await decodeDiagnostics(parsed, file.name, checkpoint);
-      contents.diagnosticsFiles.push({ ...result, hash: await computeSha256(bytes) });
+      await checkpoint();
+      const hash = await computeSha256(new TextEncoder().encode(JSON.stringify(parsed.value)));
+      contents.diagnosticsFiles.push({ ...result, hash });
     } catch (error) {
       if (!(error instanceof SourceError)) throw error;
       contents.rejections.push({ ...error.issue, fileName: file.name });
