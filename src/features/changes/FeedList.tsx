@@ -38,6 +38,7 @@ export function FeedList({ report, feed, onLoadNextPage }: FeedListProps): React
           <AppText
             variant="strong"
             role="heading"
+            testID="feed-day"
             style={[styles.day, previous && styles.laterDay]}
           >
             {formatDayHeading(item.updatedAt, now)}
