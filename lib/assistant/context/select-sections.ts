@@ -32,9 +32,9 @@ const MAX_PROFILE_COUNT = 3;
 const OVERVIEW_LISTS: [buildList: ListBuilder, maxItemCount: number][] = [
   [listGrades, 4],
   [listFindings, 6],
+  [listWeakConnections, 2],
   [listOffline, 12],
   [listNetworks, 4],
-  [listWeakConnections, 3],
   [listChanges, 12],
   [listNeedingAttention, 12],
   [describeInventory, 0],

@@ -13,7 +13,7 @@ export const FOREIGN_WORDS = `
   football soccer basketball cricket tennis team league election president government country
   capital population planet moon universe physics math maths homework exam essay school
   money credit bank tax mortgage loan stock bitcoin crypto insurance bill rent economy
-  relationship girlfriend boyfriend dog cat plant flower lawn paint decorate furniture sofa carpet
+  relationship girlfriend boyfriend dog cat plant flower lawn paint decorate
   sink pipe plumber boiler roof mould mold damp
   subscription premium refund networking
 `;

@@ -21,7 +21,7 @@ export const TOPIC_WORDS: Record<Topic, { specific: string; general: string }> =
     general: `change new newly different difference happen recover added removed joined
       got_worse get_worse gotten_worse got_better get_better gotten_better improved
       worsen deteriorate degrade since than_before than_last than_yesterday appeared gone_up
-      go_up earlier before last_time compared_to catch_me_up did_i_miss grade_dropped score_dropped fix_work that_help it_help trend`,
+      go_up earlier before last_time compared_to catch_me_up did_i_miss grade_dropped score_dropped better_now any_better fixed_now fix_work that_help it_help trend`,
   },
   stability: {
     specific: `flaky flakey flap dropout drop_out drop_off disconnect reconnect reboot uptime
@@ -48,7 +48,7 @@ export const TOPIC_WORDS: Record<Topic, { specific: string; general: string }> =
       connection connectivity laggy repeater`,
     general: `weak weaker weakest slow slower slowest slowly lag sluggish delay latency late faint
       poor poorest patchy spotty shaky marginal link distance reception range strength strong
-      stronger where_should where_to_put ghz borderline too_far secs seconds_to hanging_on takes_forever takes_ages ages so_long react responsive struggle retry loss lose
+      stronger where_should where_to_put airtime ghz borderline too_far secs seconds_to hanging_on takes_forever takes_ages ages so_long react responsive struggle retry loss lose
       losing packet frame message noise noisy congested congestion crowded jam radio neighbour
       neighbor hear bars extender booster fast faster speed_up`,
   },
@@ -65,7 +65,7 @@ export const TOPIC_WORDS: Record<Topic, { specific: string; general: string }> =
   route: {
     specific: `hop topology`,
     general: `route path parent upstream through via connect attached talk_to far farther farthest
-      further furthest depth deep deepest closest nearest chain`,
+      further furthest distant remotest depth deep deepest closest nearest chain`,
   },
   networks: {
     specific: `partition thread_networks pan_id network_name`,

@@ -107,7 +107,8 @@ export function interpretQuestion(
 
   const text = words.join(' ');
   const refersBack = DEMONSTRATIVE.test(text) || (PRONOUN.test(text) && !mentionsWholeHome(terms));
-  const continues = CONTINUATION.test(text) && !mentionsWholeHome(terms);
+  const isFragment = terms.length === 1 && terms[0]?.type === 'topic';
+  const continues = isFragment || (CONTINUATION.test(text) && !mentionsWholeHome(terms));
   const isFollowUp = previous !== null && (refersBack || continues);
   if (!hasScanEvidence(terms, isFollowUp)) return null;
 

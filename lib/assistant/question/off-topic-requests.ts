@@ -73,7 +73,7 @@ const asksForDeviceState = createMatcher([
   `^(?:is|are|did i leave) (?!anything|something|.* (?:cut off|and off|and running)).* ${DEVICE_STATE}(?: right now| now| or \\w+| in .*)?$`,
   `(?:is|are) (?:still |currently |left |switched |turned )?(?!off$)${DEVICE_STATE}(?: right now| now| in .*)?$`,
   `(?:anyone|anybody|someone|somebody|who is) (?:(?:at )?home|(?:in|at) the)|(?:there|any) (?:motion|movement)${TAG}(?![^ ])`,
-  '(?:did|has) (?:some|any)(?:one|body)|playing(?! up)|opened|(?:un|door_)?locked|did i (?:lock|close|shut|leave|put)|set to|automations?|scenes?|routines?|timer',
+  '(?:did|has) (?:some|any)(?:one|body)|playing(?! up)|opened|(?:un|doors?_)?locked|did i (?:lock|close|shut|leave|put)|set to|automations?|scenes?|routines?|timer',
 ]);
 
 /** Questions about technology or products in general, unless they point at the user's home. */
@@ -82,9 +82,10 @@ const isGeneralQuestion = createMatcher([
   `what (?:does ${CONCEPTS} (?!say|see|report)${WORD}|${CONCEPTS} (?:means?|stands?|(?:do|does|is|are)${END}))`,
   `how (?!many|well|is|are)(?:${WORD} )+works?`,
   `what is (?:considered )?an?|(?:do|does|can|should|will) an?(?! .*(?:help|fix|improve|solve))`,
-  `(?:do|can|should|will) (?:matter |${WORD}#(?:transport|name_part|kind) )*(?:${PRODUCT}|batteries)`,
+  `(?:do|can|should|will) (?:matter |${WORD}#(?:transport|name_part|kind) )*(?:${PRODUCT}|batteries|(?:mesh |thread )?networks)`,
   `(?<!(?:any|the|many|another) )smart (?:${PRODUCT}|homes?)(?! (?:is|are) (?:offline|online|down|weak|not))`,
   `${TECHNOLOGY} (?:\\d\\S*|protocol|technology|group|alliance)|(?:are|do|can) thread networks`,
+  `(?:newest|latest) (?:${WORD}#name_part )+${PRODUCT}`,
   'latest (?:\\S+ )?version|(?:1[5-9]|20)\\d\\d',
   'how (?:to|(?:do|can|should) (?:i|you))(?!.* (?:it|that|this|them|these|those|the|an a|signal|coverage|reliability|stability|weak|interference|score)\\b)',
   'differences? between|pros and cons|advantages?|benefits?|history of|invented|alternatives?',

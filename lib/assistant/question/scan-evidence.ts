@@ -32,7 +32,8 @@ const DECISIVE_CLAUSE_MARGIN = 2.5;
 type Definiteness = 'bare' | 'quantified' | 'definite';
 
 const DEFINITE_WORD = /^(my|our|the|this|that|these|those)$/;
-const QUANTIFIER = /^(which|what|any|all|every|each|some|how many|anything|everything|nothing)$/;
+const QUANTIFIER =
+  /^(which|what|any|all|every|each|some|how many|anything|everything|nothing|stuff)$/;
 const FUNCTION_WORD = /^(an?|is|are|was|do|does|of|in|on|at|to|for|with|and|or|about|[.,])$/;
 const MAX_MODIFIER_COUNT = 3;
 
@@ -101,6 +102,10 @@ function computeMargin(terms: readonly Term[], minEvidence: number): number {
   return Math.max(subjectWeight + topicWeight, minEvidence) - penalty;
 }
 
+function isClauseBoundary(word: string): boolean {
+  return isBreak(word) || /^(since|before|after|because|but|while|whenever)$/.test(word);
+}
+
 function hasImpliedSubject(terms: readonly Term[]): boolean {
   return terms.some((term) => term.type === 'kind') || OPEN_QUESTION.test(formatTaggedText(terms));
 }
@@ -116,5 +121,7 @@ export function hasScanEvidence(terms: readonly Term[], isFollowUp: boolean): bo
       term.type === 'foreign' || getUnknownPenalty(term, index, terms) >= UNKNOWN_NOUN_PENALTY,
   );
   const minMargin = hasOtherSubject ? DECISIVE_CLAUSE_MARGIN : GENERAL_TOPIC_WEIGHT;
-  return splitTerms(terms, isBreak).some((clause) => computeMargin(clause, 0) >= minMargin);
+  return splitTerms(terms, isClauseBoundary).some(
+    (clause) => computeMargin(clause, 0) >= minMargin,
+  );
 }
