@@ -1,6 +1,6 @@
 import { isWifiOrEthernet } from '@/lib/model/record';
 import type { ThreadNetwork } from '@/lib/model/topology';
-import { appendToGroup, groupBy } from '@/lib/util/collections';
+import { appendToGroup, groupBy, indexBy } from '@/lib/util/collections';
 import { getPartitionTitle, GROUP_TITLES } from '@/lib/wording/map';
 
 import { getItem } from './get-item';
@@ -51,7 +51,8 @@ function indexPartitions(
 function buildNetworkIslands(networks: readonly ThreadNetwork[], graph: LinkedNodes): MapIsland[] {
   const neighborsByNode = indexRadioNeighbors(graph);
   const nodesByNetwork = groupBy(graph.nodes, (node) => node.device.networkId);
-  return networks.flatMap((network) => {
+  const distinctNetworks = [...indexBy(networks, (network) => network.id).values()];
+  return distinctNetworks.flatMap((network) => {
     const partitionIndexes = indexPartitions(network, graph, neighborsByNode);
     const members = (nodesByNetwork.get(network.id) ?? []).filter(
       (node) =>

@@ -1,10 +1,10 @@
-import { listConcernedIds } from '@/lib/analysis/findings/dismissals';
 import { buildProtocolPath } from '@/lib/analysis/topology/protocol-path';
 import type { Device } from '@/lib/model/device';
 import type { Finding } from '@/lib/model/finding';
 import type { ScanReport } from '@/lib/model/scan';
 
 import { buildMapGraph } from './build-graph';
+import { listInvolvedIds } from './findings';
 import type { MapEdge, MapGraph, MapLayout } from './graph';
 
 /** What the 2D view, the 3D view and the exported image draw. */
@@ -52,7 +52,7 @@ export function buildScene(
     focus?.kind === 'device'
       ? buildProtocolPath(report, focus.device).map((hop) => hop.device.id)
       : [];
-  const highlightedIds = focus?.kind === 'finding' ? listConcernedIds(focus.finding) : pathIds;
+  const highlightedIds = focus?.kind === 'finding' ? listInvolvedIds(focus.finding) : pathIds;
   return {
     nodes: graph.nodes,
     edges: spareLinksVisible ? graph.edges : omitSpareEdges(graph.edges),

@@ -18,16 +18,16 @@ const LABEL_MARGIN = 1;
 const CALLOUT_STEP = 10;
 const CALLOUT_DIRECTION_COUNT = 24;
 
-/** In order of preference: below, above, beside, then the corners. */
-const ADJACENT_DIRECTIONS: readonly Point[] = [
+/** In order of preference: below, above, then beside. */
+const SIDE_DIRECTIONS: readonly Point[] = [
   { x: 0, y: 1 },
   { x: 0, y: -1 },
   { x: 1, y: 0 },
   { x: -1, y: 0 },
-  ...[0.35, -0.35, 0.7, -0.7].flatMap((x) => [
-    { x, y: 1 },
-    { x, y: -1 },
-  ]),
+];
+const SIDE_AND_CORNER_DIRECTIONS = [
+...SIDE_DIRECTIONS,
+...[0.3, -0.3, 0.6, -0.6].flatMap((x) => [{ x, y: 1 }, { x, y: -1 }]),
 ];
 const CALLOUT_DIRECTIONS = listRingPoints({ x: 0, y: 0 }, 1, CALLOUT_DIRECTION_COUNT);
 
@@ -82,7 +82,9 @@ export class LabelPlacer {
 
   /** Prefers a side on which the label hides no edge to one of `neighbors`. */
   reserveAdjacentRect(request: LabelRequest, neighbors: readonly Point[]): Rect | null {
-    const candidates = listCandidates(request, ADJACENT_DIRECTIONS, NODE_GAP);
+    // Nodes without edges stand in a grid, where a label at a corner could belong to either of two.
+    const directions = neighbors.length > 0 ? SIDE_AND_CORNER_DIRECTIONS : SIDE_DIRECTIONS;
+    const candidates = listCandidates(request, directions, NODE_GAP);
     const clearCandidates = candidates.filter(
       (rect) =>
         !neighbors.some((neighbor) => isSegmentCrossingRect(request.circle, neighbor, rect)),

@@ -1,3 +1,4 @@
+import { getSceneCamera } from '../camera';
 import { expandRect, getRectCenter, getUnionBounds, type Rect, type Size } from '../geometry';
 import { getItem } from '../get-item';
 import type { MapIsland } from '../graph';
@@ -15,7 +16,7 @@ import {
 const ZOOM_LEVEL_RATIO = 1.25;
 const ROUNDING_TOLERANCE = 1e-6;
 // In points.
-const TITLE_INSET = 5;
+const TITLE_INSET = 6;
 const MIN_TITLE_WIDTH = 48;
 const ZOOMED_AREA_MARGIN = 80;
 
@@ -43,23 +44,31 @@ function getLabelArea(mapBounds: Rect, { width, height }: Size): Rect {
   return getUnionBounds([visibleArea, expandRect(mapBounds, ZOOMED_AREA_MARGIN)]);
 }
 
+/** The part of the map that the camera shows of a highlight. Null once zoomed in beyond it. */
+function getHighlightArea(scene: MapScene, scale: number, viewport: Size): Rect | null {
+  const camera = getSceneCamera(scene, viewport);
+  if (scale > camera.scale) return null;
+  const [width, height] = [viewport.width / camera.scale, viewport.height / camera.scale];
+  return scaleRect({ x: camera.x - width / 2, y: camera.y - height / 2, width, height }, scale);
+}
+
 function placeIslandTitle(
   island: MapIsland,
-  frame: Rect,
+  { frame, inset }: { frame: Rect; inset: number },
   placer: LabelPlacer,
   measureLabel: MeasureLabel,
 ): PlacedLabel[] {
   const content: LabelContent = {
     text: island.title,
     variant: island.kind === 'detached_partition' ? 'alert_title' : 'title',
-    maxWidth: Math.max(MIN_TITLE_WIDTH, Math.floor(frame.width - 2 * TITLE_INSET)),
+    maxWidth: Math.max(MIN_TITLE_WIDTH, Math.floor(frame.width - 2 * inset)),
   };
   const { width, height } = measureLabel(content);
   // Where the frame leaves too little room inside, the title moves up across its top edge.
   return placeTitle(
     content,
-    [TITLE_INSET, 0, -height / 4, -height / 2, -height].map((offsetY) => ({
-      x: frame.x + TITLE_INSET,
+    [inset, 0, -height / 4, -height / 2, -height].map((offsetY) => ({
+      x: frame.x + inset,
       y: frame.y + offsetY,
       width,
       height,
@@ -86,12 +95,16 @@ export function placeMapLabels(
   }));
   const placer = new LabelPlacer(circles, getLabelArea(scaleRect(layout.bounds, scale), viewport));
   const frames = layout.frames.map((frame) => scaleRect(frame, scale));
+  // The inset grows with the frame's rounded corner.
+  const inset = TITLE_INSET * Math.max(1, layout.unitsPerPoint * scale);
   const titles = scene.islands.flatMap((island, index) =>
-    placeIslandTitle(island, getItem(frames, index), placer, measureLabel),
+    placeIslandTitle(island, { frame: getItem(frames, index), inset }, placer, measureLabel),
   );
+  const highlightArea = getHighlightArea(scene, scale, viewport);
   const names = placeNodeLabels(scene, {
     circles,
-    frames,
+    getFrame: (node, islandIndex) =>
+ highlightArea && scene.highlightedIndexes.has(node.index) ? highlightArea : getItem(frames, islandIndex),
     placer,
     measureLabel,
     getText: (node) => node.device.displayName,

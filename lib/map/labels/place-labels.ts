@@ -9,7 +9,7 @@ import {
   type Size,
 } from '../geometry';
 import { getItem } from '../get-item';
-import type { MapNode } from '../graph';
+import type { MapIsland, MapNode } from '../graph';
 import { isNodeDimmed, type MapScene } from '../scene';
 import type { LabelPlacer, LabelRequest } from './label-placer';
 
@@ -47,11 +47,12 @@ interface LabelRule {
 const LABEL_RULES = {
   borderRouter: { rank: 0, minRadius: 0, maxCalloutGap: 60 },
   highlighted: { rank: 1, minRadius: 3, maxCalloutGap: 40 },
-  culprit: { rank: 2, minRadius: 3, maxCalloutGap: 20 },
-  router: { rank: 3, minRadius: 6, maxCalloutGap: 0 },
-  endDevice: { rank: 4, minRadius: 9, maxCalloutGap: 0 },
-  unidentified: { rank: 5, minRadius: 10, maxCalloutGap: 0 },
-  dimmed: { rank: 6, minRadius: 20, maxCalloutGap: 0 },
+  possibleBorderRouter: { rank: 2, minRadius: 6, maxCalloutGap: 20 },
+  culprit: { rank: 3, minRadius: 3.5, maxCalloutGap: 10 },
+  router: { rank: 4, minRadius: 5.5, maxCalloutGap: 0 },
+  endDevice: { rank: 5, minRadius: 9, maxCalloutGap: 0 },
+  unidentified: { rank: 6, minRadius: 10, maxCalloutGap: 0 },
+  dimmed: { rank: 7, minRadius: 20, maxCalloutGap: 0 },
 } satisfies Record<string, LabelRule>;
 
 /** A border router is always named, if need be this far away and outside its island. */
@@ -60,10 +61,13 @@ const LAST_RESORT_CALLOUT_GAP = 320;
 const CLOSE_UP_RADIUS = 20;
 const CLOSE_UP_CALLOUT_GAP = 90;
 
-function getLabelRule(scene: MapScene, { index, symbol }: MapNode): LabelRule {
+function getLabelRule(scene: MapScene, island: MapIsland, { index, symbol }: MapNode): LabelRule {
   if (symbol.kind === 'border_router') return LABEL_RULES.borderRouter;
   if (scene.highlightedIndexes.has(index)) return LABEL_RULES.highlighted;
   if (isNodeDimmed(scene, index)) return LABEL_RULES.dimmed;
+  // A group is a tight grid, whose names are clear only when zoomed in.
+  if (island.kind === 'group') return LABEL_RULES.endDevice;
+  if (symbol.kind === 'possible_border_router') return LABEL_RULES.possibleBorderRouter;
   if (symbol.severity === 'problem') return LABEL_RULES.culprit;
   if (symbol.status === 'unidentified') return LABEL_RULES.unidentified;
   return symbol.kind === 'end_device' ? LABEL_RULES.endDevice : LABEL_RULES.router;
@@ -113,8 +117,8 @@ function reserveCallout(placer: LabelPlacer, request: LabelRequest, rule: LabelR
 interface NodeLabelOptions {
   /** Parallel to the scene's nodes, in points. */
   circles: readonly Circle[];
-  /** Parallel to the scene's islands, in points. Without them, labels may go anywhere. */
-  frames?: readonly Rect[];
+  /** The rectangle in which a node's label must stay. */
+  getFrame: (node: MapNode, islandIndex: number) => Rect;
   placer: LabelPlacer;
   measureLabel: MeasureLabel;
   getText: (node: MapNode) => string;
@@ -123,16 +127,16 @@ interface NodeLabelOptions {
 /** Names as many nodes as there is room for, the most important first. */
 export function placeNodeLabels(
   scene: MapScene,
-  { circles, frames, placer, measureLabel, getText }: NodeLabelOptions,
+  { circles, getFrame, placer, measureLabel, getText }: NodeLabelOptions,
 ): PlacedLabel[] {
   const neighborsByNode = indexNeighborCircles(scene, circles);
   return scene.islands
-    .flatMap(({ nodes }, islandIndex) =>
-      nodes.map((node) => ({
+    .flatMap((island, islandIndex) =>
+      island.nodes.map((node) => ({
         node,
         circle: getItem(circles, node.index),
-        frame: frames?.[islandIndex] ?? placer.area,
-        rule: getLabelRule(scene, node),
+        frame: getFrame(node, islandIndex),
+        rule: getLabelRule(scene, island, node),
       })),
     )
     .filter(({ circle, rule }) => circle.radius >= rule.minRadius && placer.isInArea(circle))

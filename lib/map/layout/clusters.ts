@@ -2,6 +2,9 @@ import { indexBy } from '@/lib/util/collections';
 
 import type { MapEdge, MapNode } from '../graph';
 
+/** Three times Thread's limit of routers. Only a damaged file exceeds it, and stress is cubic. */
+const MAX_COMPONENT_SIZE = 96;
+
 /** A router, bridge or lone device, with the children that are drawn around it. */
 export interface Cluster {
   parent: MapNode;
@@ -36,12 +39,19 @@ export function listClusterComponents(
   const unvisited = new Set(buildClusters(nodes, edges));
   const components: Cluster[][] = [];
   for (const start of unvisited) {
-    const component = new Set([start]);
-    for (const cluster of component) {
-      unvisited.delete(cluster);
-      cluster.neighbors.forEach((neighbor) => component.add(neighbor.cluster));
+    const component = [start];
+    unvisited.delete(start);
+    for (const { neighbors } of component) {
+      for (const { cluster } of neighbors) {
+        if (component.length === MAX_COMPONENT_SIZE || !unvisited.has(cluster)) continue;
+        unvisited.delete(cluster);
+        component.push(cluster);
+      }
     }
-    components.push([...component]);
+    for (const member of component) {
+      member.neighbors = member.neighbors.filter(({ cluster }) => component.includes(cluster));
+    }
+    components.push(component);
   }
   return components.sort((first, second) => second.length - first.length);
 }

@@ -17,7 +17,7 @@ import { packRects } from './pack-rects';
 import { placeComponent, type PlacedNode } from './place-component';
 
 /** An island that holds most of the home is upright. The others are wide, to fit in rows below it. */
-const MAIN_ISLAND_ASPECT_RATIO = 0.9;
+const MAIN_ISLAND_ASPECT_RATIO = 0.82;
 const MINOR_ISLAND_ASPECT_RATIO = 1.8;
 const NETWORK_COMPONENT_GAP = 72;
 const GROUP_COMPONENT_GAP = 26;

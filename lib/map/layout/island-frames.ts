@@ -10,7 +10,7 @@ import { getItem } from '../get-item';
 import type { MapGraph, MapIsland, MapLayout } from '../graph';
 
 /** The map's area on a typical upright phone, in points. */
-export const REFERENCE_VIEWPORT: Size = { width: 366, height: 520 };
+export const REFERENCE_VIEWPORT: Size = { width: 366, height: 540 };
 export const MAP_ASPECT_RATIO = REFERENCE_VIEWPORT.width / REFERENCE_VIEWPORT.height;
 
 // In points, when the whole map fills the reference viewport.

@@ -14,8 +14,8 @@ import { CHILD_SPACING, FIRST_RING_OFFSET, getSlotCount } from './child-rings';
 import { addFrames, canTileFrames, getMinimalFrame } from './island-frames';
 
 const SEARCH_RING_COUNT = 24;
-const CHILD_CLEARANCE = 2;
-const PARENT_CLEARANCE = 24;
+const END_DEVICE_CLEARANCE = 2;
+const ROUTER_CLEARANCE = 12;
 
 /** A layout under construction, to which nodes are added without moving any other. */
 export class PartialLayout {
@@ -79,7 +79,7 @@ export class PartialLayout {
   insertNode(node: MapNode, island: MapIsland): boolean {
     const origin = this.findSearchOrigin(node, island);
     const radius = NODE_RADII[node.symbol.kind];
-    const clearance = node.parentIndex === null ? PARENT_CLEARANCE : CHILD_CLEARANCE;
+    const clearance = node.symbol.kind === 'end_device' ? END_DEVICE_CLEARANCE : ROUTER_CLEARANCE;
     for (let ring = 0; ring < SEARCH_RING_COUNT; ring++) {
       const ringRadius = origin.radius + FIRST_RING_OFFSET + ring * CHILD_SPACING;
       const circle = listRingPoints(origin, ringRadius, 2 * getSlotCount(ringRadius))

@@ -1,4 +1,5 @@
 import { escapeMarkdown } from '@/lib/export/escape-markdown';
+import { NOT_MEASURED } from '@/lib/wording/format';
 import { describeOutlineEntry } from '@/lib/wording/map';
 
 import type { OutlineEntry } from './outline';
@@ -16,5 +17,6 @@ export function writeOutlineReport(
   subtitle: string,
   entries: readonly OutlineEntry[],
 ): string {
-  return [`# ${title}`, '', subtitle, ...entries.map(writeEntry), ''].join('\n');
+  const lines = entries.length > 0 ? entries.map(writeEntry) : ['', NOT_MEASURED];
+  return [`# ${title}`, '', subtitle, ...lines, ''].join('\n');
 }

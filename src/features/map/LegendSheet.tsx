@@ -14,15 +14,16 @@ import type { MapFonts } from './drawing/fonts';
 import { recordPicture } from './drawing/record-picture';
 
 const ROW_HEIGHT = 42;
+const GLOW_MARGIN = 8;
 const MIN_COLUMN_WIDTH = 140;
 
 function LegendColumn({ section, fonts }: { section: LegendSection; fonts: MapFonts }): ReactNode {
   const textScale = Math.max(1, useWindowDimensions().fontScale);
   const rowHeight = ROW_HEIGHT * textScale;
-  const size = { width: LEGEND_SAMPLE_SIZE, height: rowHeight * section.items.length };
+  const size = { width: LEGEND_SAMPLE_SIZE, height: GLOW_MARGIN + rowHeight * section.items.length };
   const picture = recordPicture({ x: 0, y: 0, ...size }, (canvas) =>
     section.items.forEach((item, index) =>
-      drawLegendSample(canvas, fonts, item, { x: size.width / 2, y: (index + 0.5) * rowHeight }),
+      drawLegendSample(canvas, fonts, item, { x: size.width / 2, y: GLOW_MARGIN + (index + 0.5) * rowHeight }),
     ),
   );
   return (
@@ -34,7 +35,7 @@ function LegendColumn({ section, fonts }: { section: LegendSection; fonts: MapFo
         <Canvas style={size}>
           <Picture picture={picture} />
         </Canvas>
-        <View style={layout.fill}>
+        <View style={styles.labels}>
           {section.items.map(({ label }) => (
             <View key={label} style={[layout.row, { height: rowHeight }]}>
               <AppText variant="detail" color={colors.text} numberOfLines={2}>
@@ -73,6 +74,7 @@ export function LegendSheet({
 
 const styles = StyleSheet.create({
   columns: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.lg },
-  column: { flexGrow: 1, flexShrink: 1, gap: spacing.xs },
+  column: { flexGrow: 1, flexShrink: 1 },
+  labels: { flex: 1, paddingTop: GLOW_MARGIN },
   items: { flexDirection: 'row', gap: spacing.xs },
 });

@@ -124,6 +124,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     backgroundColor: colors.ground,
     borderColor: colors.divider,
+    borderTopWidth: StyleSheet.hairlineWidth,
     borderBottomWidth: StyleSheet.hairlineWidth,
   },
   toolbar: {

@@ -5,12 +5,11 @@ import { SwitchRow } from '@/src/components/ui/SwitchRow';
 import { MIN_TOUCH_SIZE } from '@/src/design-system/spacing';
 
 /** Keeps the switch beside its title, where a full row would push it to the zoom buttons. */
-const MAX_WIDTH = 168;
+const MAX_WIDTH = 156;
 
 interface SpareLinksSwitchProps {
   value: boolean;
   onChange: (value: boolean) => void;
-  disabled: boolean;
 }
 
 export function SpareLinksSwitch(props: SpareLinksSwitchProps): ReactNode {

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { buildWhatIfScene, listOutcomeGroups } from '@/lib/map/what-if-scene';
 import { getDeviceName } from '@/lib/wording/device-names';
-import { STATUS_LABELS } from '@/lib/wording/map';
 import { describeOutcomeGroup } from '@/lib/wording/what-if';
 import { AppText } from '@/src/components/ui/AppText';
 import { Card } from '@/src/components/ui/Card';
@@ -20,10 +19,11 @@ import type { WhatIfProps } from './what-if-props';
 
 export function WhatIfMap({ report, result }: WhatIfProps): ReactNode {
   const drawing = useMapDrawing(report);
+  const title = `The mesh without ${getDeviceName(report, result.removedDeviceId)}`;
   return (
     <Card style={styles.card}>
       <View style={[layout.wrappingRow, styles.legend]}>
-        <Pill label={STATUS_LABELS.unplugged} color={NODE_APPEARANCES.unplugged.color} />
+        <AppText variant="label" style={styles.title}>{title}</AppText>
         {listOutcomeGroups(result).map((group) => (
           <Pill
             key={group.outcome}
@@ -39,7 +39,7 @@ export function WhatIfMap({ report, result }: WhatIfProps): ReactNode {
             MapView={MapView2D}
             drawing={drawing}
             scene={buildWhatIfScene(report, drawing.layout, result)}
-            description={`The map without ${getDeviceName(report, result.removedDeviceId)}. Any affected devices are listed below.`}
+            description={`${title}. Any affected devices are listed below.`}
           >
             <AppText variant="caption">Two fingers move the map</AppText>
           </MapStage>
@@ -54,5 +54,6 @@ export function WhatIfMap({ report, result }: WhatIfProps): ReactNode {
 const styles = StyleSheet.create({
   card: { gap: 0, padding: 0, overflow: 'hidden' },
   legend: { padding: spacing.md },
+  title: { width: '100%' },
   stage: { height: 420 },
 });

@@ -7,8 +7,8 @@ import { drawEdge } from './draw-scene';
 import type { MapFonts } from './fonts';
 import { getNodeSprite } from './node-sprites';
 
-export const LEGEND_SAMPLE_SIZE = 48;
-const NODE_SCALE = 0.72;
+export const LEGEND_SAMPLE_SIZE = 54;
+const NODE_SCALE = 0.66;
 const EDGE_HALF_LENGTH = 16;
 
 /** Draws the node or edge of `item` in a square of `LEGEND_SAMPLE_SIZE` around `center`. */

@@ -19,6 +19,7 @@ const MAX_SIDE_PIXELS = 4096;
 const MAX_PIXEL_RATIO = 2;
 /** At this scale there is room to name nearly every node. */
 const PREFERRED_MAP_SCALE = 2;
+const LABEL_FONT_SCALE = 1.15;
 // In points.
 const MAX_MAP_SIDE = 3200;
 const MIN_WIDTH = 900;
@@ -68,7 +69,7 @@ function drawMap(
   drawNodes(canvas, scene, fonts);
   canvas.restore();
 
-  const getSprite = createLabelSpriteCache(fonts, 1);
+  const getSprite = createLabelSpriteCache(fonts, LABEL_FONT_SCALE);
   const labels = placeMapLabels(scene, scale, viewport, getSprite);
   drawLabels(canvas, createDrawableLabels(labels, scale, getSprite), camera, viewport);
 }

@@ -12,6 +12,9 @@ import type { GetLabelSprite } from '../drawing/text-sprites';
 import type { OrbitCamera } from './orbit-camera';
 import type { SpatialScene } from './spatial-scene';
 
+/** Centred on the level first, then further above and below it. */
+const TITLE_LINE_OFFSETS = [0.5, 1.5, -0.5, 2.5, -1.5, -2.5];
+
 /** The names of levels and nodes, as `orbitCamera` sees them now. */
 export function recordLabels(
   scene: SpatialScene,
@@ -32,7 +35,7 @@ export function recordLabels(
     });
     // At the left rim of the level, or else at the right one.
     const candidates = [disc.x - disc.radius + 2, disc.x + disc.radius - width - 2].flatMap((x) =>
-      [0.5, 1.5, -0.5].map((lineOffset) => ({
+      TITLE_LINE_OFFSETS.map((lineOffset) => ({
         x: clampValue(x, 0, viewport.width - width),
         y: disc.y - lineOffset * height,
         width,
@@ -44,6 +47,7 @@ export function recordLabels(
   // An orb in 3D has no letter, so its label carries the grade.
   const names = placeNodeLabels(scene, {
     circles,
+    getFrame: () => area,
     placer,
     measureLabel: getSprite,
     getText: describeNodeWithStatus,
