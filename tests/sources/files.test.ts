@@ -74,6 +74,12 @@ describe('a diagnostics file', () => {
     ['file_foreign', '{"data": {"devices": []}}'],
     ['file_foreign', 'null'],
     ['file_no_nodes', '{"info": {}, "nodes": []}'],
+    [
+      'file_no_nodes',
+      JSON.stringify(dump, (_key, value) =>
+        /number|bigint/.test(typeof value) ? String(value) : value,
+      ),
+    ],
     ['file_too_deep', '['.repeat(100_000) + ']'.repeat(100_000)],
   ])('is refused as %s (%#), and stored data stays', async (code, content) => {
     const runner = await openRunner();

@@ -13,8 +13,8 @@ function parseText(text: string | Buffer) {
 }
 
 describe('parseJsonBytes', () => {
-  it('keeps every digit of a large integer', async () => {
-    expect(await parseText('{"a": 11678088788494768593}')).toEqual({
+  it.each(['', '.0'])('keeps every digit of a large integer with the suffix %j', async (suffix) => {
+    expect(await parseText(`{"a": 11678088788494768593${suffix}}`)).toEqual({
       value: { a: '11678088788494768593' },
       rounded: false,
     });

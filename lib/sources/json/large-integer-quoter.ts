@@ -2,7 +2,7 @@
  * A member whose value has 16 or more digits or an exponent. `\b"` can only close a string, so
  * text inside a string never matches.
  */
-const LARGE_NUMBER_MEMBER = /\b"\s*:\s*(\d{16,20}(?:\.0)?|\d\.\d+[eE]\+?1[6-9])(?=\s*(?:[,}]|$))/g;
+const LARGE_NUMBER_MEMBER = /\b"\s*:\s*(\d{16,20}|\d\.\d+[eE]\+?1[6-9])(?:\.0+)?(?=\s*(?:[,}]|$))/g;
 
 /** Whether an integer beyond 2^53 is spelled as a tool that holds it in a double would write it. */
 function isDoubleSpelling(digits: string, value: number): boolean {

@@ -29,6 +29,7 @@ export const POWER_ATTRIBUTE = { halfPercentRemaining: 12, chargeLevel: 14 } as 
 /** Root-endpoint attributes, as `endpoint/cluster/attribute`. */
 export const PATH = {
   partsList: '0/29/3',
+  vendorId: '0/40/2',
   commissionedNetworks: '0/49/1',
   commissioningFeatureMap: '0/49/65532',
   networkInterfaces: '0/51/0',

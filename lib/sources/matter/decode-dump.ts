@@ -4,7 +4,8 @@ import { SourceError, type SourceIssue } from '@/lib/model/source-issue';
 import type { ParsedJson } from '@/lib/sources/json/parse-json-bytes';
 import type { Checkpoint } from '@/lib/util/checkpoint';
 
-import { isObject, readUint64Hex } from './attribute-values';
+import { PATH } from './attribute-ids';
+import { type AttributeTree, isObject, readUint64Hex } from './attribute-values';
 import { decodeNode } from './decode-node';
 
 const NODES_PER_BATCH = 32;
@@ -14,6 +15,11 @@ interface DumpContents {
   serverInfo: unknown;
   /** The dump lists every node of its controller. */
   isWholeIntegration: boolean;
+}
+
+/** A tree whose numbers were turned into text would otherwise decode as a device with no readings. */
+function isAttributeTree(value: unknown): value is AttributeTree {
+  return isObject(value) && typeof value[PATH.vendorId] !== 'string';
 }
 
 function findDumpContents(document: unknown): DumpContents | null {
@@ -57,7 +63,7 @@ export async function decodeDump(
     if (index % NODES_PER_BATCH === 0) await checkpoint();
     const node = nodes[index];
     const nodeId = isObject(node) ? readUint64Hex(node.node_id) : null;
-    if (nodeId === null || !isObject(node) || !isObject(node.attributes)) {
+    if (nodeId === null || !isObject(node) || !isAttributeTree(node.attributes)) {
       malformedCount++;
       continue;
     }
