@@ -31,7 +31,9 @@ export function HomeScreen(): ReactNode {
     );
   }
   return (
+    // The key returns to the top when another scan is opened or closed.
     <Screen
+      key={isReadOnly ? report.scan.finishedAt : 'latest'}
       title="Home"
       action={!isReadOnly && <Button label="Scan" icon="refresh-cw" onPress={launchScan} />}
     >

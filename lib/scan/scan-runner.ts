@@ -17,9 +17,8 @@ import {
 import { assertNotAborted } from '@/lib/util/cancellation';
 import { createCheckpoint } from '@/lib/util/checkpoint';
 
-import { recognizesHome } from './at-home';
 import { type FetchRequest, fetchSources } from './fetch-sources';
-import { isKnownFile } from './known-file';
+import { isOtherHome, listNewFiles } from './file-ownership';
 import { hasSignificantChange } from './significant-change';
 import { createFileOutcome } from './source-outcome';
 
@@ -121,14 +120,12 @@ export class ScanRunner {
       const startedAt = this.services.clock.now();
       const outcome = createFileOutcome(contents);
       if (!outcome.result) return { type: 'no_answer', statuses: [outcome.status] };
-      if (asGuest || (previous?.report.devices.length && !recognizesHome(outcome, previous))) {
+      if (asGuest || isOtherHome(contents, previous)) {
         const { report } = await this.buildState(null, [outcome], startedAt, signal);
         return { type: 'guest', report };
       }
 
-      const diagnosticsFiles = contents.diagnosticsFiles.filter(
-        (file) => !previous || !isKnownFile(file, previous),
-      );
+      const diagnosticsFiles = listNewFiles(contents, previous);
       if (previous && diagnosticsFiles.length === 0)
         return { type: 'unchanged', report: previous.report };
       const state = await this.buildState(

@@ -26,8 +26,11 @@ const SIDE_DIRECTIONS: readonly Point[] = [
   { x: -1, y: 0 },
 ];
 const SIDE_AND_CORNER_DIRECTIONS = [
-...SIDE_DIRECTIONS,
-...[0.3, -0.3, 0.6, -0.6].flatMap((x) => [{ x, y: 1 }, { x, y: -1 }]),
+  ...SIDE_DIRECTIONS,
+  ...[0.3, -0.3, 0.6, -0.6].flatMap((x) => [
+    { x, y: 1 },
+    { x, y: -1 },
+  ]),
 ];
 const CALLOUT_DIRECTIONS = listRingPoints({ x: 0, y: 0 }, 1, CALLOUT_DIRECTION_COUNT);
 

@@ -104,7 +104,9 @@ export function placeMapLabels(
   const names = placeNodeLabels(scene, {
     circles,
     getFrame: (node, islandIndex) =>
- highlightArea && scene.highlightedIndexes.has(node.index) ? highlightArea : getItem(frames, islandIndex),
+      highlightArea && scene.highlightedIndexes.has(node.index)
+        ? highlightArea
+        : getItem(frames, islandIndex),
     placer,
     measureLabel,
     getText: (node) => node.device.displayName,
