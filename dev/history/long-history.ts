@@ -9,7 +9,7 @@ const SCANS_PER_DAY = 4;
 const SCAN_INTERVAL_MS = DAY_MS / SCANS_PER_DAY;
 const SCANS_PER_WEEK = 7 * SCANS_PER_DAY;
 
-/** Far above a real home's rate, so that sizes measured with it are upper bounds. */
+/** For each device in each scan. It is high, so that every scan logs many changes. */
 const OFFLINE_PROBABILITY = 0.05;
 
 function shiftScan(state: HomeState, scanCount: number, finishedAt: Timestamp): HomeState {

@@ -7,9 +7,9 @@ import { loadChangeRows } from '@/lib/storage/change-log';
 import { loadLoggedScans, type LoggedScan } from '@/lib/storage/scan-log';
 import type { HomeReader } from '@/lib/storage/schema';
 import { groupBy } from '@/lib/util/collections';
+import { isInRange } from '@/lib/util/time-range';
 
 import { splitByDirection } from './change-direction';
-import { isInRange } from './time-range';
 import { getWeekRange } from './weeks';
 
 /** The net effect of the `changes` of one device, or of the mesh. What was undone is left out. */

@@ -1,6 +1,6 @@
-import { isInRange } from '@/lib/history/time-range';
 import type { ScanReport } from '@/lib/model/scan';
 import type { TimeRange, Timestamp } from '@/lib/model/time';
+import { isInRange } from '@/lib/util/time-range';
 
 import { getDayName, listDayDocuments } from './day-documents';
 import type { HomeDocuments } from './home-repository';

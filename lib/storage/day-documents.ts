@@ -1,5 +1,5 @@
-import { ALL_TIME } from '@/lib/history/time-range';
 import { DAY_MS, type TimeRange, type Timestamp } from '@/lib/model/time';
+import { ALL_TIME } from '@/lib/util/time-range';
 
 import type { HomeReader } from './schema';
 

@@ -1,7 +1,7 @@
-import { isInRange } from '@/lib/history/time-range';
 import { indexDevices } from '@/lib/model/report-index';
 import type { ScanReport } from '@/lib/model/scan';
 import type { TimeRange, Timestamp } from '@/lib/model/time';
+import { isInRange } from '@/lib/util/time-range';
 
 import { getDayName, listDayDocuments } from './day-documents';
 import { createWrite, type HomeReader, type HomeSchema, type ScanRow } from './schema';

@@ -15,7 +15,7 @@ export function describeTrendCoverage(
   { measuredDayCount }: TrendSummary,
   dayCount: number,
 ): string {
-  return `Daily averages, with ${measuredDayCount} of ${dayCount} days measured.`;
+  return `${measuredDayCount} of ${dayCount} days measured.`;
 }
 
 /** What a screen reader says in place of the chart. */

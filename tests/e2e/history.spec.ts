@@ -116,6 +116,15 @@ test.describe('History', () => {
     await expect(app.getByTestId('what-changed')).toContainText('This scan recorded no changes');
   });
 
+  test('closes an open snapshot when the reminder is tapped', async ({ app }) => {
+    await chooseSnapshotAction(app, 'Open');
+    await app.openDevice(OFFLINE_NAME!);
+    await app.setControls('subscription', { hasUndeliveredTap: true });
+    await expect(app.getText('This week so far')).toBeVisible();
+    await app.goBack();
+    await expect(app.getButton('Scan')).toBeVisible();
+  });
+
   test('compares a snapshot with now', async ({ app }) => {
     await chooseSnapshotAction(app, 'Compare with now');
     await expect(app.getText(`${OFFLINE_NAME} went offline`)).toBeVisible();

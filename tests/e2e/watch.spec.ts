@@ -1,7 +1,7 @@
 import type { AppDriver } from '@/dev/browser/app-driver';
-import { DEFAULT_SCENARIO } from '@/dev/simulator/scenario';
 import { MINUTE_MS } from '@/lib/model/time';
 
+import { createScenarioControls } from './support/default-home';
 import { expect, test } from './support/fixtures';
 import { listSeriousViolations, setAppState } from './support/history';
 
@@ -13,7 +13,7 @@ async function runNextRound(app: AppDriver, homeControls: object) {
 test.beforeEach(async ({ app }) => {
   await app.page.clock.install({ time: '2027-01-06T12:00Z' });
   await app.launchAndScan({
-    home: { scenario: { ...DEFAULT_SCENARIO, faults: [] } },
+    home: createScenarioControls([]),
     subscription: { entitlement: 'premium' },
   });
   await app.press(/^Watch/);
@@ -30,9 +30,9 @@ test('Watch saves no round in which nothing changed', async ({ app }) => {
 });
 
 test('Watch catches a fault that comes and goes', async ({ app }) => {
-  await runNextRound(app, { scenario: { ...DEFAULT_SCENARIO, faults: ['router_down'] } });
+  await runNextRound(app, createScenarioControls(['router_down']));
   await expect(app.getByTestId('watch-round')).toContainText(['went offline']);
-  await runNextRound(app, { scenario: { ...DEFAULT_SCENARIO, faults: [] } });
+  await runNextRound(app, createScenarioControls([]));
   await expect(app.getByTestId('watch-round')).toContainText(['back online', 'went offline']);
   expect(await listSeriousViolations(app.page)).toEqual([]);
 
@@ -57,7 +57,7 @@ test('Watch pauses in the background and resumes on return', async ({ app }) => 
 test('Watch stops when its screen closes', async ({ app }) => {
   await app.goBack();
   await app.waitForHome();
-  await runNextRound(app, { scenario: DEFAULT_SCENARIO });
+  await runNextRound(app, createScenarioControls(['router_down']));
   await app.waitForHome();
   await expect(app.getByTestId('what-changed')).toContainText('no difference');
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import type { FeedEntry } from '@/lib/history/feed-entries';
 import type { ScanReport } from '@/lib/model/scan';
@@ -8,27 +8,40 @@ import { joinDetails } from '@/lib/wording/format';
 import { SentenceRow } from '../history/SentenceRow';
 import { useDeviceLink } from '../history/use-device-link';
 import { getEntryAppearance } from './change-appearance';
+import { FeedEntrySheet } from './FeedEntrySheet';
 
 interface FeedEntryRowProps {
   report: ScanReport;
   entry: FeedEntry;
   timeText: string;
-  /** Called for an entry of several changes. A single change opens its device. */
-  onExpand: (entry: FeedEntry) => void;
 }
 
-export function FeedEntryRow({ report, entry, timeText, onExpand }: FeedEntryRowProps): ReactNode {
+/** An entry of several changes opens a sheet of them. A single change opens its device. */
+export function FeedEntryRow({ report, entry, timeText }: FeedEntryRowProps): ReactNode {
   const getDeviceLink = useDeviceLink();
+  // Holds the entry and not a flag, because the list may recycle this row for another one.
+  const [expandedEntry, setExpandedEntry] = useState<FeedEntry | null>(null);
   const { title, detail } = describeFeedEntry(report, entry);
   return (
-    <SentenceRow
-      testID="feed-entry"
-      text={title}
-      detail={joinDetails([timeText, detail])}
-      appearance={getEntryAppearance(entry)}
-      onPress={
-        entry.changes.length > 1 ? () => onExpand(entry) : getDeviceLink(entry.changes[0].deviceId)
-      }
-    />
+    <>
+      <SentenceRow
+        testID="feed-entry"
+        text={title}
+        detail={joinDetails([timeText, detail])}
+        appearance={getEntryAppearance(entry)}
+        onPress={
+          entry.changes.length > 1
+            ? () => setExpandedEntry(entry)
+            : getDeviceLink(entry.changes[0].deviceId)
+        }
+      />
+      {expandedEntry && (
+        <FeedEntrySheet
+          report={report}
+          entry={expandedEntry}
+          onClose={() => setExpandedEntry(null)}
+        />
+      )}
+    </>
   );
 }

@@ -1,5 +1,5 @@
 import { isSameDay } from 'date-fns/isSameDay';
-import { type ReactElement, type ReactNode, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ChangeFeed } from '@/lib/history/change-feed';
@@ -16,7 +16,6 @@ import { spacing } from '@/src/design-system/spacing';
 import { useNow } from '@/src/hooks/use-now';
 
 import { FeedEntryRow } from './FeedEntryRow';
-import { FeedEntrySheet } from './FeedEntrySheet';
 import { HiddenChangesPrompt } from './HiddenChangesPrompt';
 
 interface FeedListProps {
@@ -27,7 +26,6 @@ interface FeedListProps {
 
 export function FeedList({ report, feed, onLoadNextPage }: FeedListProps): ReactNode {
   const now = useNow();
-  const [expandedEntry, setExpandedEntry] = useState<FeedEntry | null>(null);
 
   const renderEntry = ({ item, index }: { item: FeedEntry; index: number }): ReactElement => {
     const previous = feed.entries[index - 1];
@@ -45,46 +43,32 @@ export function FeedList({ report, feed, onLoadNextPage }: FeedListProps): React
           </AppText>
         )}
         <Card tone="neutral" style={styles.entry}>
-          <FeedEntryRow
-            report={report}
-            entry={item}
-            timeText={formatTimeOfDay(item.updatedAt)}
-            onExpand={setExpandedEntry}
-          />
+          <FeedEntryRow report={report} entry={item} timeText={formatTimeOfDay(item.updatedAt)} />
         </Card>
       </View>
     );
   };
   return (
-    <>
-      <VirtualList
-        data={feed.entries}
-        keyExtractor={(entry) => entry.id}
-        renderItem={renderEntry}
-        ListEmptyComponent={
-          <EmptyState icon="check-circle" title="No changes" message={describeEmptyFeed(feed)} />
-        }
-        ListFooterComponent={
-          <View style={styles.footer}>
-            {feed.hasNextPage && (
-              <Button label="Show older changes" weight="secondary" onPress={onLoadNextPage} />
-            )}
-            {feed.hasHiddenChanges && (
-              <Card>
-                <HiddenChangesPrompt />
-              </Card>
-            )}
-          </View>
-        }
-      />
-      {expandedEntry && (
-        <FeedEntrySheet
-          report={report}
-          entry={expandedEntry}
-          onClose={() => setExpandedEntry(null)}
-        />
-      )}
-    </>
+    <VirtualList
+      data={feed.entries}
+      keyExtractor={(entry) => entry.id}
+      renderItem={renderEntry}
+      ListEmptyComponent={
+        <EmptyState icon="check-circle" title="No changes" message={describeEmptyFeed(feed)} />
+      }
+      ListFooterComponent={
+        <View style={styles.footer}>
+          {feed.hasNextPage && (
+            <Button label="Show older changes" weight="secondary" onPress={onLoadNextPage} />
+          )}
+          {feed.hasHiddenChanges && (
+            <Card>
+              <HiddenChangesPrompt />
+            </Card>
+          )}
+        </View>
+      }
+    />
   );
 }
 

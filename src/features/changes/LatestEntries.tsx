@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import type { FeedEntry } from '@/lib/history/feed-entries';
 import type { ScanReport } from '@/lib/model/scan';
@@ -7,7 +7,6 @@ import { AppText } from '@/src/components/ui/AppText';
 import { useNow } from '@/src/hooks/use-now';
 
 import { FeedEntryRow } from './FeedEntryRow';
-import { FeedEntrySheet } from './FeedEntrySheet';
 
 interface LatestEntriesProps {
   report: ScanReport;
@@ -17,26 +16,13 @@ interface LatestEntriesProps {
 
 export function LatestEntries({ report, entries, emptyText }: LatestEntriesProps): ReactNode {
   const now = useNow();
-  const [expandedEntry, setExpandedEntry] = useState<FeedEntry | null>(null);
   if (entries.length === 0) return <AppText>{emptyText}</AppText>;
-  return (
-    <>
-      {entries.map((entry) => (
-        <FeedEntryRow
-          key={entry.id}
-          report={report}
-          entry={entry}
-          timeText={capitalizeFirst(formatAge(entry.updatedAt, now))}
-          onExpand={setExpandedEntry}
-        />
-      ))}
-      {expandedEntry && (
-        <FeedEntrySheet
-          report={report}
-          entry={expandedEntry}
-          onClose={() => setExpandedEntry(null)}
-        />
-      )}
-    </>
-  );
+  return entries.map((entry) => (
+    <FeedEntryRow
+      key={entry.id}
+      report={report}
+      entry={entry}
+      timeText={capitalizeFirst(formatAge(entry.updatedAt, now))}
+    />
+  ));
 }

@@ -28,9 +28,7 @@ function StoredChanges({ report }: { report: ScanReport }): ReactNode {
             entries={feed.entries.slice(0, MAX_ENTRY_COUNT)}
             emptyText={describeEmptyFeed(feed)}
           />
-          {feed.hasHiddenChanges && feed.entries.length <= MAX_ENTRY_COUNT && (
-            <HiddenChangesPrompt />
-          )}
+          {feed.hasHiddenChanges && <HiddenChangesPrompt />}
           {feed.entries.length > 0 && (
             <Button
               label="See all changes"

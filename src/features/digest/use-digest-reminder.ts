@@ -5,11 +5,18 @@ import type { Services } from '@/lib/model/services';
 import { DIGEST_REMINDER_TEXT } from '@/lib/wording/digest';
 import { useCanUseFeature } from '@/src/hooks/use-feature';
 import { navigationRef } from '@/src/navigation/routes';
+import { getDialogStore } from '@/src/store/dialog-store';
 import { getHomeStore } from '@/src/store/home-store';
 import { useServices } from '@/src/store/services-context';
 import { useSetting } from '@/src/store/settings-store';
 
 import { useIsForeground } from '../history/use-is-foreground';
+
+const SCHEDULING_FAILURE = {
+  title: 'The Sunday reminder is not set',
+  message: 'This phone could not schedule it. Hopsight tries again each time it opens.',
+  choices: [],
+};
 
 function openCurrentDigest(services: Services): void {
   const { viewedScan, setViewedScan } = getHomeStore(services).getState();
@@ -34,7 +41,7 @@ export function useDigestReminder(): void {
     const times = isEnabled ? listReminderTimes(services.clock.now()) : [];
     services.reminders
       .replaceSchedule(times.map((at) => ({ at, ...DIGEST_REMINDER_TEXT })))
-      .catch(() => undefined);
+      .catch(() => isEnabled && getDialogStore(services).getState().showDialog(SCHEDULING_FAILURE));
   }, [services, isEnabled, isForeground]);
   useEffect(
     () => services.reminders.subscribeToOpen(() => openCurrentDigest(services)),

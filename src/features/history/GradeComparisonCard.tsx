@@ -73,5 +73,5 @@ export function GradeComparisonCard({ title, before, after }: GradeComparisonCar
 
 const styles = StyleSheet.create({
   grades: { paddingVertical: spacing.sm },
-  column: { flex: 1, alignItems: 'center', gap: spacing.xs },
+  column: { flex: 1, alignSelf: 'flex-start', alignItems: 'center', gap: spacing.xs },
 });

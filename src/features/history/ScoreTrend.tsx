@@ -43,7 +43,10 @@ function TrendDetails({ points }: { points: TrendPoint[] }): ReactNode {
     <>
       <View testID="trend-readout">
         <AppText variant="caption">{formatDayHeading(selectedPoint.day, now)}</AppText>
-        <AppText variant="figure">{selectedPoint.score ?? NOT_MEASURED}</AppText>
+        <AppText variant="figure">
+          {selectedPoint.score ?? NOT_MEASURED}
+          {selectedPoint.score !== null && <AppText variant="detail"> on average</AppText>}
+        </AppText>
       </View>
       <TrendChart
         points={points}

@@ -20,7 +20,7 @@ function ActiveStatus(): ReactNode {
     <EmptyState
       icon="eye"
       title="Watching"
-      message={`${isScanning ? 'Checking your devices now.' : 'The next check is within a minute.'}\nKeep this screen open.`}
+      message={`${isScanning ? 'Checking your devices now.' : 'Next check within a minute.'}\nKeep this screen open.`}
     />
   );
 }
