@@ -25,12 +25,17 @@ describe('islands', () => {
     const split = await scanHome({ faults: ['split_network'] });
     const [, smallerSide] = buildMapGraph(split).islands;
     expect(smallerSide!.title).toMatch(/^Part 2 of 2/);
-    expect(smallerSide!.nodes.map(({ device }) => device.id)).toEqual(split.networks[0]!.partitions[1]!.deviceIds);
+    expect(smallerSide!.nodes.map(({ device }) => device.id)).toEqual(
+      split.networks[0]!.partitions[1]!.deviceIds,
+    );
   });
 
   it('keep only border routers in the network when no link is known', () => {
     const { islands } = buildMapGraph({ ...report, links: [], routes: [] });
-    expect(islands[0]!.nodes.map(({ symbol }) => symbol.kind)).toEqual(['border_router', 'border_router']);
+    expect(islands[0]!.nodes.map(({ symbol }) => symbol.kind)).toEqual([
+      'border_router',
+      'border_router',
+    ]);
     expect(islands.at(-1)!.title).toBe('No known links');
   });
 });
@@ -40,7 +45,10 @@ describe('symbols', () => {
   const deadRouterId = routerDown.culpritDeviceIds[0]!;
 
   it('show a dead router as offline and as the cause of a problem', () => {
-    expect(graph.nodesById.get(deadRouterId)!.symbol).toMatchObject({ status: 'offline', severity: 'problem' });
+    expect(graph.nodesById.get(deadRouterId)!.symbol).toMatchObject({
+      status: 'offline',
+      severity: 'problem',
+    });
   });
 
   it('do not blame the devices behind it', () => {
@@ -48,7 +56,10 @@ describe('symbols', () => {
   });
 
   it('do not mark the cause of a dismissed finding', () => {
-    const { nodesById } = buildMapGraph({ ...report, findings: [{ ...routerDown, dismissed: true }] });
+    const { nodesById } = buildMapGraph({
+      ...report,
+      findings: [{ ...routerDown, dismissed: true }],
+    });
     expect(nodesById.get(deadRouterId)!.symbol.severity).toBeNull();
   });
 
@@ -57,13 +68,23 @@ describe('symbols', () => {
   });
 
   it('give an unidentified node no grade', () => {
-    expect(graph.nodes.find(({ device }) => device.unidentified)!.symbol.status).toBe('unidentified');
+    expect(graph.nodes.find(({ device }) => device.unidentified)!.symbol.status).toBe(
+      'unidentified',
+    );
   });
 });
 
 describe('the edge for two rows', () => {
   const [first, second] = report.devices.filter(({ reachable }) => reachable).map(({ id }) => id);
-  const strongLink = { ...report.links[0]!, avgRssi: -50, lastRssi: -50, lqi: 3, lqiOut: 3, messageErrorRate: 0, lastKnown: false };
+  const strongLink = {
+    ...report.links[0]!,
+    avgRssi: -50,
+    lastRssi: -50,
+    lqi: 3,
+    lqiOut: 3,
+    messageErrorRate: 0,
+    lastKnown: false,
+  };
 
   it.each<[string, Partial<Link>, string]>([
     ['is strong too', {}, 'strong'],
@@ -79,7 +100,9 @@ describe('the edge for two rows', () => {
       { ...strongLink, fromDeviceId: second!, toDeviceId: first!, ...change },
     ];
     const { edges } = buildMapGraph({ ...report, links, routes: [] });
-    expect(edges.filter(({ usage }) => usage === 'spare').map(({ level }) => level)).toEqual([expectedLevel]);
+    expect(edges.filter(({ usage }) => usage === 'spare').map(({ level }) => level)).toEqual([
+      expectedLevel,
+    ]);
   });
 });
 
@@ -87,13 +110,21 @@ describe('the levels of the 3D view', () => {
   const { levels, positions } = buildHopLevels(buildScene(report, layout));
 
   it('rise from the devices off the mesh to the most hops', () => {
-    expect(levels.map(({ title }) => title)).toEqual(['Other devices', 'Border routers', '1 hop', '2 hops', '3 hops']);
+    expect(levels.map(({ title }) => title)).toEqual([
+      'Other devices',
+      'Border routers',
+      '1 hop',
+      '2 hops',
+      '3 hops',
+    ]);
   });
 
   it('put each routed device at a height proportional to its hop count', () => {
     const hopHeight = levels.find(({ title }) => title === '1 hop')!.height;
     for (const { deviceId, hopCount } of report.routes) {
-      expect(positions[graph.nodesById.get(deviceId)!.index]!.height).toBeCloseTo(hopCount! * hopHeight);
+      expect(positions[graph.nodesById.get(deviceId)!.index]!.height).toBeCloseTo(
+        hopCount! * hopHeight,
+      );
     }
   });
 });
@@ -105,27 +136,46 @@ describe('a damaged shared file', () => {
   it.each<[string, Partial<ScanReport>]>([
     [
       'a cycle of routes',
-      { routes: report.routes.map((route, index) => ({ ...route, nextHopDeviceId: report.routes.at(index - 1)!.deviceId })) },
+      {
+        routes: report.routes.map((route, index) => ({
+          ...route,
+          nextHopDeviceId: report.routes.at(index - 1)!.deviceId,
+        })),
+      },
     ],
     [
       'a cycle of bridges',
-      { devices: report.devices.map((device, index) => ({ ...device, bridgeDeviceId: report.devices.at(index - 1)!.id })) },
+      {
+        devices: report.devices.map((device, index) => ({
+          ...device,
+          bridgeDeviceId: report.devices.at(index - 1)!.id,
+        })),
+      },
     ],
-    ['routes to themselves', { routes: report.routes.map((route) => ({ ...route, nextHopDeviceId: route.deviceId })) }],
+    [
+      'routes to themselves',
+      { routes: report.routes.map((route) => ({ ...route, nextHopDeviceId: route.deviceId })) },
+    ],
     ['no networks', { networks: [] }],
     ['a network listed twice', { networks: [...report.networks, ...report.networks] }],
     [
       'a chain of 400 routers',
       {
         devices: routers,
-        links: routers.map(({ id }, index) => ({ ...report.links[0]!, fromDeviceId: id, toDeviceId: `router-${index + 1}` })),
+        links: routers.map(({ id }, index) => ({
+          ...report.links[0]!,
+          fromDeviceId: id,
+          toDeviceId: `router-${index + 1}`,
+        })),
       },
     ],
   ])('with %s still shows every device once', (_, change) => {
     const damaged = buildMap({ ...report, ...change });
     const treeIds = buildTreeOutline(damaged.report).flatMap(({ deviceId }) => deviceId ?? []);
     expect(treeIds.sort()).toEqual(damaged.report.devices.map(({ id }) => id).sort());
-    expect(damaged.layout.circles.filter(({ x, y }) => Number.isFinite(x + y))).toHaveLength(treeIds.length);
+    expect(damaged.layout.circles.filter(({ x, y }) => Number.isFinite(x + y))).toHaveLength(
+      treeIds.length,
+    );
     expect(findPairs(damaged.layout.circles, areCirclesOverlapping)).toEqual([]);
   });
 });

@@ -6,7 +6,13 @@ import { getLevelScale, getZoomLevel, placeMapLabels } from '@/lib/map/labels/ma
 import type { LabelContent } from '@/lib/map/labels/place-labels';
 import { buildScene } from '@/lib/map/scene';
 
-import { type buildMap, buildSeededMaps, findPairs, HOMES, isCircleOverlappingRect } from './map-fixtures';
+import {
+  type buildMap,
+  buildSeededMaps,
+  findPairs,
+  HOMES,
+  isCircleOverlappingRect,
+} from './map-fixtures';
 
 const PHONE = { width: 390, height: 500 };
 const SMALL_PHONE = { width: 320, height: 380 };
@@ -20,7 +26,11 @@ function measureLabel({ text, maxWidth }: LabelContent) {
 }
 
 /** The labels and nodes in points, as the 2D view draws them at `zoomFactor` times the fit scale. */
-function viewMap({ report, layout }: ReturnType<typeof buildMap>, viewport: Size, zoomFactor: number) {
+function viewMap(
+  { report, layout }: ReturnType<typeof buildMap>,
+  viewport: Size,
+  zoomFactor: number,
+) {
   const fitScale = getFitCamera(layout.bounds, viewport).scale;
   const scale = Math.min(MAX_SCALE, fitScale * zoomFactor);
   const levelScale = getLevelScale(getZoomLevel(scale, fitScale), fitScale);
@@ -29,8 +39,16 @@ function viewMap({ report, layout }: ReturnType<typeof buildMap>, viewport: Size
   return {
     labelledIndexes: labels.flatMap(({ nodeIndex }) => nodeIndex ?? []),
     titles: labels.filter(({ nodeIndex }) => nodeIndex === null).map(({ content }) => content.text),
-    rects: labels.map(({ rect, pivot }) => ({ ...rect, x: rect.x + pivot.x * growth, y: rect.y + pivot.y * growth })),
-    circles: layout.circles.map(({ x, y, radius }) => ({ x: x * scale, y: y * scale, radius: radius * scale })),
+    rects: labels.map(({ rect, pivot }) => ({
+      ...rect,
+      x: rect.x + pivot.x * growth,
+      y: rect.y + pivot.y * growth,
+    })),
+    circles: layout.circles.map(({ x, y, radius }) => ({
+      x: x * scale,
+      y: y * scale,
+      radius: radius * scale,
+    })),
   };
 }
 
@@ -49,12 +67,19 @@ describe.each(HOMES)('the labels of %s', async (_, scenario) => {
     expect(coveredCircles).toEqual([]);
   });
 
-  it.each([PHONE, SMALL_PHONE])('name every border router at fit zoom, $width points wide', (viewport) => {
-    for (const map of maps) {
-      const expectedIndexes = map.graph.nodes.filter(({ device }) => device.isBorderRouter).map(({ index }) => index);
-      expect(viewMap(map, viewport, 1).labelledIndexes).toEqual(expect.arrayContaining(expectedIndexes));
-    }
-  });
+  it.each([PHONE, SMALL_PHONE])(
+    'name every border router at fit zoom, $width points wide',
+    (viewport) => {
+      for (const map of maps) {
+        const expectedIndexes = map.graph.nodes
+          .filter(({ device }) => device.isBorderRouter)
+          .map(({ index }) => index);
+        expect(viewMap(map, viewport, 1).labelledIndexes).toEqual(
+          expect.arrayContaining(expectedIndexes),
+        );
+      }
+    },
+  );
 
   it.each([PHONE, SMALL_PHONE])('name every island at fit zoom, $width points wide', (viewport) => {
     for (const map of maps) {

@@ -3,17 +3,31 @@ import { randomBytes } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 
 import { anonymizeReport } from '@/lib/export/anonymize';
-import { areRectsOverlapping, getCircleBounds, getDistance, isRectInside } from '@/lib/map/geometry';
+import {
+  areRectsOverlapping,
+  getCircleBounds,
+  getDistance,
+  isRectInside,
+} from '@/lib/map/geometry';
 import { placeChildren } from '@/lib/map/layout/child-rings';
 import { separateCircles } from '@/lib/map/layout/separate-circles';
 
-import { areCirclesOverlapping, buildMap, buildSeededMaps, findPairs, HOMES, scanHome } from './map-fixtures';
+import {
+  areCirclesOverlapping,
+  buildMap,
+  buildSeededMaps,
+  findPairs,
+  HOMES,
+  scanHome,
+} from './map-fixtures';
 
 describe.each(HOMES)('the layout of %s', async (_, scenario) => {
   const maps = await buildSeededMaps(scenario);
 
   it('has no overlapping nodes', () => {
-    expect(maps.flatMap(({ layout }) => findPairs(layout.circles, areCirclesOverlapping))).toEqual([]);
+    expect(maps.flatMap(({ layout }) => findPairs(layout.circles, areCirclesOverlapping))).toEqual(
+      [],
+    );
   });
 
   it('has no overlapping islands', () => {
@@ -23,7 +37,9 @@ describe.each(HOMES)('the layout of %s', async (_, scenario) => {
   it('has every device inside the frame of its island', () => {
     for (const { report, graph, layout } of maps) {
       const framedNodes = graph.islands.flatMap(({ nodes }, islandIndex) =>
-        nodes.filter(({ index }) => isRectInside(getCircleBounds(layout.circles[index]!), layout.frames[islandIndex]!)),
+        nodes.filter(({ index }) =>
+          isRectInside(getCircleBounds(layout.circles[index]!), layout.frames[islandIndex]!),
+        ),
       );
       expect(framedNodes).toHaveLength(report.devices.length);
     }
@@ -40,8 +56,21 @@ it('draws a link between routers longer when it is weaker', async () => {
   const report = await scanHome({ faults: [] });
   const [first, second] = report.devices.filter(({ threadRole }) => threadRole === 'router');
   const measureLength = (avgRssi: number) => {
-    const link = { ...report.links[0]!, fromDeviceId: first!.id, toDeviceId: second!.id, avgRssi, lastRssi: avgRssi, lqi: 3, lqiOut: 3 };
-    const { circles } = buildMap({ ...report, devices: [first!, second!], links: [link], routes: [] }).layout;
+    const link = {
+      ...report.links[0]!,
+      fromDeviceId: first!.id,
+      toDeviceId: second!.id,
+      avgRssi,
+      lastRssi: avgRssi,
+      lqi: 3,
+      lqiOut: 3,
+    };
+    const { circles } = buildMap({
+      ...report,
+      devices: [first!, second!],
+      links: [link],
+      routes: [],
+    }).layout;
     return getDistance(circles[0]!, circles[1]!);
   };
   expect(measureLength(-80)).toBeGreaterThan(measureLength(-50));
@@ -51,9 +80,13 @@ it('draws a link between routers longer when it is weaker', async () => {
 it('draws a child nearer to its parent than to any other router', async () => {
   const { graph, layout } = buildMap(await scanHome({ deviceCount: 70 }));
   const routers = graph.nodes.filter(({ symbol }) => symbol.kind !== 'end_device');
-  const children = graph.nodes.filter(({ parentIndex, device }) => parentIndex !== null && device.networkId);
+  const children = graph.nodes.filter(
+    ({ parentIndex, device }) => parentIndex !== null && device.networkId,
+  );
   const nearestIndexes = children.map((child) => {
-    const distances = routers.map(({ index }) => getDistance(layout.circles[index]!, layout.circles[child.index]!));
+    const distances = routers.map(({ index }) =>
+      getDistance(layout.circles[index]!, layout.circles[child.index]!),
+    );
     return routers[distances.indexOf(Math.min(...distances))]!.index;
   });
   expect(children.length).toBeGreaterThan(20);
@@ -62,7 +95,10 @@ it('draws a child nearer to its parent than to any other router', async () => {
 
 it.each([1, 8, 9, 13, 14, 64, 511])('finds room for %i children of one parent', (childCount) => {
   const parent = { x: 0, y: 0, radius: 16 };
-  const children = placeChildren(parent, childCount, [], parent).map((point) => ({ ...point, radius: 11 }));
+  const children = placeChildren(parent, childCount, [], parent).map((point) => ({
+    ...point,
+    radius: 11,
+  }));
   expect(children).toHaveLength(childCount);
   expect(findPairs([parent, ...children], areCirclesOverlapping)).toEqual([]);
 });

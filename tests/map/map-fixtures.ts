@@ -34,9 +34,15 @@ export function omitDevice(report: ScanReport, deviceId: string): ScanReport {
   return { ...report, devices: report.devices.filter(({ id }) => id !== deviceId) };
 }
 
-export function findPairs<Item>(items: readonly Item[], isMatch: (first: Item, second: Item) => boolean) {
+export function findPairs<Item>(
+  items: readonly Item[],
+  isMatch: (first: Item, second: Item) => boolean,
+) {
   return items.flatMap((first, index) =>
-    items.slice(index + 1).filter((second) => isMatch(first, second)).map((second) => [first, second]),
+    items
+      .slice(index + 1)
+      .filter((second) => isMatch(first, second))
+      .map((second) => [first, second]),
   );
 }
 

@@ -26,12 +26,16 @@ describe('the tree', () => {
   const findRow = (deviceId: string) => rows.find(({ entry }) => entry.deviceId === deviceId)!;
 
   it('puts each device under its next hop', () => {
-    const parentIds = report.routes.map(({ deviceId }) => rows[findRow(deviceId).parentIndex!]!.entry.deviceId);
+    const parentIds = report.routes.map(
+      ({ deviceId }) => rows[findRow(deviceId).parentIndex!]!.entry.deviceId,
+    );
     expect(parentIds).toEqual(report.routes.map(({ nextHopDeviceId }) => nextHopDeviceId));
   });
 
   it('shows a weak link on its branch', () => {
-    const [culpritId] = report.findings.find(({ kind }) => kind === 'weak_link_in_use')!.culpritDeviceIds;
+    const [culpritId] = report.findings.find(
+      ({ kind }) => kind === 'weak_link_in_use',
+    )!.culpritDeviceIds;
     expect(findRow(culpritId!).entry.branch!.description).toMatch(/^Weak, −\d+ dBm$/);
   });
 });
@@ -50,8 +54,14 @@ describe('the fabrics', () => {
 
   it('list a Matter device whose fabrics were not read apart', () => {
     const [unreadId, ...deviceIds] = report.fabrics[0]!.deviceIds;
-    const entries = buildFabricsOutline({ ...report, fabrics: [{ ...report.fabrics[0]!, deviceIds }] });
-    expect(entries.slice(-2)).toMatchObject([{ title: 'Fabrics not read' }, { deviceId: unreadId }]);
+    const entries = buildFabricsOutline({
+      ...report,
+      fabrics: [{ ...report.fabrics[0]!, deviceIds }],
+    });
+    expect(entries.slice(-2)).toMatchObject([
+      { title: 'Fabrics not read' },
+      { deviceId: unreadId },
+    ]);
   });
 });
 
@@ -62,11 +72,20 @@ describe('folding', () => {
   });
 
   it('is offered only on rows with children', () => {
-    expect(listVisibleRows(ENTRIES, new Set()).map(({ expanded }) => expanded)).toEqual([true, true, true, null, null]);
+    expect(listVisibleRows(ENTRIES, new Set()).map(({ expanded }) => expanded)).toEqual([
+      true,
+      true,
+      true,
+      null,
+      null,
+    ]);
   });
 
   it('slides a revealed row out of its parent, and later rows down from where they were', () => {
-    const rows = addRowTransitions(listVisibleRows(ENTRIES, new Set()), listVisibleRows(ENTRIES, new Set(['Plug'])));
+    const rows = addRowTransitions(
+      listVisibleRows(ENTRIES, new Set()),
+      listVisibleRows(ENTRIES, new Set(['Plug'])),
+    );
     expect(rows.map(({ startIndex }) => startIndex)).toEqual([0, 1, 2, 2, 3]);
   });
 });

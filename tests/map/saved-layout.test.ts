@@ -8,11 +8,20 @@ import { createSavedLayout } from '@/lib/map/layout/saved-layout';
 import { deleteStoredData } from '@/lib/storage/delete-stored-data';
 import { createMemoryStore } from '@/scripts/node-services/memory-store';
 
-import { areCirclesOverlapping, buildMap, findPairs, HOMES, omitDevice, scanHome } from './map-fixtures';
+import {
+  areCirclesOverlapping,
+  buildMap,
+  findPairs,
+  HOMES,
+  omitDevice,
+  scanHome,
+} from './map-fixtures';
 
 describe.each(HOMES)('adding one device to %s', async (_, scenario) => {
   const { report, graph } = buildMap(await scanHome(scenario));
-  const childlessNodes = graph.nodes.filter(({ index }) => !graph.nodes.some(({ parentIndex }) => parentIndex === index));
+  const childlessNodes = graph.nodes.filter(
+    ({ index }) => !graph.nodes.some(({ parentIndex }) => parentIndex === index),
+  );
   const additions = childlessNodes.map(({ index, device }) => {
     const before = buildMap(omitDevice(report, device.id));
     const after = restoreLayout(graph, createSavedLayout(before.graph, before.layout));
@@ -26,18 +35,24 @@ describe.each(HOMES)('adding one device to %s', async (_, scenario) => {
   });
 
   it('covers no other node', () => {
-    expect(additions.flatMap(({ after }) => findPairs(after.circles, areCirclesOverlapping))).toEqual([]);
+    expect(
+      additions.flatMap(({ after }) => findPairs(after.circles, areCirclesOverlapping)),
+    ).toEqual([]);
   });
 
   it('grows no island into another', () => {
-    expect(additions.flatMap(({ after }) => findPairs(after.frames, areRectsOverlapping))).toEqual([]);
+    expect(additions.flatMap(({ after }) => findPairs(after.frames, areRectsOverlapping))).toEqual(
+      [],
+    );
   });
 });
 
 it('lays the map out again when most of the home is gone', async () => {
   const before = buildMap(await scanHome());
   const after = buildMap({ ...before.report, devices: before.report.devices.slice(0, 8) });
-  expect(restoreLayout(after.graph, createSavedLayout(before.graph, before.layout))).toEqual(after.layout);
+  expect(restoreLayout(after.graph, createSavedLayout(before.graph, before.layout))).toEqual(
+    after.layout,
+  );
 });
 
 describe('the layout cache', async () => {
@@ -84,7 +99,9 @@ describe('the layout cache', async () => {
 
   it('does not reject when storage is full', async () => {
     const store = { ...createMemoryStore(), setItem: () => Promise.reject(new Error('Disk full')) };
-    await expect((await openLayoutCache(store, 'primary')).saveLayout(graph)).resolves.toBeUndefined();
+    await expect(
+      (await openLayoutCache(store, 'primary')).saveLayout(graph),
+    ).resolves.toBeUndefined();
   });
 
   it('stores less than 1 MB for 5,000 devices', async () => {

@@ -1,7 +1,13 @@
 import { describe, expect, it } from 'vitest';
 
 import { canSimulateUnplug, simulateUnplug } from '@/lib/analysis/compare/what-if';
-import { convertToScreen, getFitCamera, getSceneCamera, MAX_SCALE, zoomCamera } from '@/lib/map/camera';
+import {
+  convertToScreen,
+  getFitCamera,
+  getSceneCamera,
+  MAX_SCALE,
+  zoomCamera,
+} from '@/lib/map/camera';
 import { findHit } from '@/lib/map/hit-test';
 import { buildScene } from '@/lib/map/scene';
 import { searchMapDevices } from '@/lib/map/search-devices';
@@ -14,10 +20,13 @@ const VIEWPORT = { width: 390, height: 500 };
 const { report, graph, layout } = buildMap(await scanHome());
 const deepNode = graph.nodes.find(({ hopCount, device }) => hopCount === 3 && device.reachable)!;
 
-it.each([false, true])('has spare links only on request (spareLinksVisible=%s)', (spareLinksVisible) => {
-  const { edges } = buildScene(report, layout, { spareLinksVisible });
-  expect(edges.some(({ usage }) => usage === 'spare')).toBe(spareLinksVisible);
-});
+it.each([false, true])(
+  'has spare links only on request (spareLinksVisible=%s)',
+  (spareLinksVisible) => {
+    const { edges } = buildScene(report, layout, { spareLinksVisible });
+    expect(edges.some(({ usage }) => usage === 'spare')).toBe(spareLinksVisible);
+  },
+);
 
 it('finds an unidentified node by its name', () => {
   const stranger = report.devices.find(({ unidentified }) => unidentified)!;
@@ -26,9 +35,13 @@ it('finds an unidentified node by its name', () => {
 
 it('highlights both ends of a weak link for its finding', () => {
   const finding = report.findings.find(({ kind }) => kind === 'weak_link_in_use')!;
-  const { highlightedIndexes } = buildScene(report, layout, { focus: { kind: 'finding', finding } });
+  const { highlightedIndexes } = buildScene(report, layout, {
+    focus: { kind: 'finding', finding },
+  });
   const linkEndIds = getRoutePath(report.routes, finding.culpritDeviceIds[0]!).slice(0, 2);
-  expect([...highlightedIndexes].map((index) => report.devices[index]!.id)).toEqual(expect.arrayContaining(linkEndIds));
+  expect([...highlightedIndexes].map((index) => report.devices[index]!.id)).toEqual(
+    expect.arrayContaining(linkEndIds),
+  );
 });
 
 describe('a device in focus', () => {
@@ -39,7 +52,11 @@ describe('a device in focus', () => {
   });
 
   it('is at the centre of the view', () => {
-    const center = convertToScreen(layout.circles[deepNode.index]!, getSceneCamera(scene, VIEWPORT), VIEWPORT);
+    const center = convertToScreen(
+      layout.circles[deepNode.index]!,
+      getSceneCamera(scene, VIEWPORT),
+      VIEWPORT,
+    );
     expect(center).toEqual({ x: 195, y: 250 });
   });
 });
@@ -51,11 +68,16 @@ describe('zooming', () => {
   it('keeps the point between the fingers in place', () => {
     const { x, y } = convertToScreen(pivot, camera, VIEWPORT);
     const zoomed = zoomCamera(camera, pivot, 2, camera.scale);
-    expect(convertToScreen(pivot, zoomed, VIEWPORT)).toEqual({ x: expect.closeTo(x), y: expect.closeTo(y) });
+    expect(convertToScreen(pivot, zoomed, VIEWPORT)).toEqual({
+      x: expect.closeTo(x),
+      y: expect.closeTo(y),
+    });
   });
 
   it('stops at the fit scale and at the closest scale', () => {
-    expect([0.01, 100].map((factor) => zoomCamera(camera, pivot, factor, camera.scale).scale)).toEqual([camera.scale, MAX_SCALE]);
+    expect(
+      [0.01, 100].map((factor) => zoomCamera(camera, pivot, factor, camera.scale).scale),
+    ).toEqual([camera.scale, MAX_SCALE]);
   });
 });
 
@@ -80,22 +102,39 @@ describe('the what-if scene', () => {
   const result = report.devices
     .filter(canSimulateUnplug)
     .map((device) => simulateUnplug(report, device))
-    .find(({ reroutedDeviceIds, uncertainDeviceIds }) => reroutedDeviceIds.length > 0 && uncertainDeviceIds.length > 0)!;
+    .find(
+      ({ reroutedDeviceIds, uncertainDeviceIds }) =>
+        reroutedDeviceIds.length > 0 && uncertainDeviceIds.length > 0,
+    )!;
   const scene = buildWhatIfScene(report, layout, result);
   const getIndex = (deviceId: string) => graph.nodesById.get(deviceId)!.index;
 
   it('marks each affected node with its outcome', () => {
-    const deviceIds = [result.removedDeviceId, result.reroutedDeviceIds[0]!, result.uncertainDeviceIds[0]!];
-    expect(deviceIds.map((id) => scene.nodes[getIndex(id)]!.symbol.status)).toEqual(['unplugged', 'rerouted', 'uncertain']);
+    const deviceIds = [
+      result.removedDeviceId,
+      result.reroutedDeviceIds[0]!,
+      result.uncertainDeviceIds[0]!,
+    ];
+    expect(deviceIds.map((id) => scene.nodes[getIndex(id)]!.symbol.status)).toEqual([
+      'unplugged',
+      'rerouted',
+      'uncertain',
+    ]);
   });
 
   it('draws every link of the unplugged router as lost', () => {
-    const edges = scene.edges.filter(({ fromIndex, toIndex }) => [fromIndex, toIndex].includes(getIndex(result.removedDeviceId)));
+    const edges = scene.edges.filter(({ fromIndex, toIndex }) =>
+      [fromIndex, toIndex].includes(getIndex(result.removedDeviceId)),
+    );
     expect(new Set(edges.map(({ usage }) => usage))).toEqual(new Set(['last_known']));
   });
 
   it('draws a link in use from every device that reroutes', () => {
-    const connectedIndexes = scene.edges.filter(({ usage }) => usage === 'in_use').map(({ fromIndex }) => fromIndex);
-    expect(connectedIndexes).toEqual(expect.arrayContaining(result.reroutedDeviceIds.map(getIndex)));
+    const connectedIndexes = scene.edges
+      .filter(({ usage }) => usage === 'in_use')
+      .map(({ fromIndex }) => fromIndex);
+    expect(connectedIndexes).toEqual(
+      expect.arrayContaining(result.reroutedDeviceIds.map(getIndex)),
+    );
   });
 });

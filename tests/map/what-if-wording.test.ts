@@ -1,7 +1,15 @@
 import { expect, it } from 'vitest';
 
-import { canSimulateUnplug, simulateUnplug, type WhatIfResult } from '@/lib/analysis/compare/what-if';
-import { describeGradeMove, describeUnplugBasis, describeUnplugVerdict } from '@/lib/wording/what-if';
+import {
+  canSimulateUnplug,
+  simulateUnplug,
+  type WhatIfResult,
+} from '@/lib/analysis/compare/what-if';
+import {
+  describeGradeMove,
+  describeUnplugBasis,
+  describeUnplugVerdict,
+} from '@/lib/wording/what-if';
 
 import { scanHome } from './map-fixtures';
 
@@ -33,6 +41,10 @@ it.each([
 
 it('says that a device with no known route is left out', () => {
   const sleepyId = report.devices.find(({ threadRole }) => threadRole === 'sleepy_end_device')!.id;
-  const routes = report.routes.map((route) => (route.deviceId === sleepyId ? { ...route, hopCount: null } : route));
-  expect(describeUnplugBasis({ ...report, routes }, harmlessResult)).toContain('leaves out 1 device');
+  const routes = report.routes.map((route) =>
+    route.deviceId === sleepyId ? { ...route, hopCount: null } : route,
+  );
+  expect(describeUnplugBasis({ ...report, routes }, harmlessResult)).toContain(
+    'leaves out 1 device',
+  );
 });

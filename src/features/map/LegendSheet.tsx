@@ -20,10 +20,16 @@ const MIN_COLUMN_WIDTH = 140;
 function LegendColumn({ section, fonts }: { section: LegendSection; fonts: MapFonts }): ReactNode {
   const textScale = Math.max(1, useWindowDimensions().fontScale);
   const rowHeight = ROW_HEIGHT * textScale;
-  const size = { width: LEGEND_SAMPLE_SIZE, height: GLOW_MARGIN + rowHeight * section.items.length };
+  const size = {
+    width: LEGEND_SAMPLE_SIZE,
+    height: GLOW_MARGIN + rowHeight * section.items.length,
+  };
   const picture = recordPicture({ x: 0, y: 0, ...size }, (canvas) =>
     section.items.forEach((item, index) =>
-      drawLegendSample(canvas, fonts, item, { x: size.width / 2, y: GLOW_MARGIN + (index + 0.5) * rowHeight }),
+      drawLegendSample(canvas, fonts, item, {
+        x: size.width / 2,
+        y: GLOW_MARGIN + (index + 0.5) * rowHeight,
+      }),
     ),
   );
   return (

@@ -37,7 +37,7 @@ export function MapPanel({ MapView, drawing, selectionState }: MapPanelProps): R
         description={`Network map. ${describeIslands(scene.islands)} Search the map, or use the Tree view, to hear each device and its route.`}
         cameraResetKey={selection}
       >
-{hasLinks && <SpareLinksSwitch value={spareLinksVisible} onChange={setSpareLinksVisible} />}
+        {hasLinks && <SpareLinksSwitch value={spareLinksVisible} onChange={setSpareLinksVisible} />}
       </MapStage>
       {!hasLinks && (
         <View style={[layout.column, styles.note]}>

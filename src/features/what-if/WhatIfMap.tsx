@@ -23,7 +23,9 @@ export function WhatIfMap({ report, result }: WhatIfProps): ReactNode {
   return (
     <Card style={styles.card}>
       <View style={[layout.wrappingRow, styles.legend]}>
-        <AppText variant="label" style={styles.title}>{title}</AppText>
+        <AppText variant="label" style={styles.title}>
+          {title}
+        </AppText>
         {listOutcomeGroups(result).map((group) => (
           <Pill
             key={group.outcome}

@@ -7,13 +7,14 @@ import { isEdgeDimmed, isNodeDimmed, type MapScene } from '@/lib/map/scene';
 import { colors } from '@/src/design-system/colors';
 import { radius } from '@/src/design-system/radius';
 
-import { DIMMED_OPACITY, getEdgeAppearance } from '../appearance';
+import { DIMMED_OPACITY, getEdgeAppearance, NODE_APPEARANCES } from '../appearance';
 import type { MapFonts } from './fonts';
 import { getNodeSprite } from './node-sprites';
 import { getPaint } from './paints';
 import { drawPictureAt } from './record-picture';
 
 const GLOW_WIDTH_FACTOR = 2.8;
+const DOT_SCALE = 0.8;
 const GLOW_OPACITY = 0.13;
 
 export function drawEdge(
@@ -68,9 +69,22 @@ export function drawIslandsAndEdges(canvas: SkCanvas, scene: MapScene, fitScale:
   });
 }
 
-export function drawNodes(canvas: SkCanvas, scene: MapScene, fonts: MapFonts): void {
+/** With `isOverview`, an end device is a plain dot, which takes an eighth of the drawing commands. */
+export function drawNodes(
+  canvas: SkCanvas,
+  scene: MapScene,
+  fonts: MapFonts,
+  { isOverview = false } = {},
+): void {
   scene.nodes.forEach(({ index, symbol }) => {
-    const { x, y } = getItem(scene.layout.circles, index);
-    drawPictureAt(canvas, getNodeSprite(fonts, symbol, isNodeDimmed(scene, index)), x, y);
+    const circle = getItem(scene.layout.circles, index);
+    const dimmed = isNodeDimmed(scene, index);
+    if (isOverview && symbol.kind === 'end_device' && symbol.severity === null) {
+      const { color } = NODE_APPEARANCES[symbol.status];
+      const paint = getPaint({ color, opacity: dimmed ? DIMMED_OPACITY : 1 });
+      canvas.drawCircle(circle.x, circle.y, circle.radius * DOT_SCALE, paint);
+    } else {
+      drawPictureAt(canvas, getNodeSprite(fonts, symbol, dimmed), circle.x, circle.y);
+    }
   });
 }

@@ -5,20 +5,15 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useDerivedValue } from 'react-native-reanimated';
 
 import { convertToScreen, getFitCamera, getSceneCamera, zoomCamera } from '@/lib/map/camera';
-import { expandRect } from '@/lib/map/geometry';
 import { getItem } from '@/lib/map/get-item';
 import { findHit } from '@/lib/map/hit-test';
 
-import { drawIslandsAndEdges, drawNodes } from '../drawing/draw-scene';
-import { recordPicture } from '../drawing/record-picture';
 import type { MapViewProps } from '../map-view';
 import { createCameraGesture } from './create-camera-gesture';
 import { LitPath } from './LitPath';
 import { animateCamera, readCamera, useAnimatedCamera } from './use-animated-camera';
 import { useLabelPicture } from './use-label-picture';
-
-/** In map units: room for island borders and glows. */
-const PICTURE_MARGIN = 40;
+import { useScenePictures } from './use-scene-pictures';
 
 export function MapView2D({
   ref,
@@ -50,11 +45,7 @@ export function MapView2D({
     return [{ translateX: origin.x }, { translateY: origin.y }, { scale: current.scale }];
   });
   const labelPicture = useLabelPicture(camera, { scene, viewport, getLabelSprite, fitScale });
-  const pictureBounds = expandRect(bounds, PICTURE_MARGIN);
-  const edgePicture = recordPicture(pictureBounds, (canvas) =>
-    drawIslandsAndEdges(canvas, scene, fitScale),
-  );
-  const nodePicture = recordPicture(pictureBounds, (canvas) => drawNodes(canvas, scene, fonts));
+  const { edgePicture, nodePicture } = useScenePictures(camera, { scene, fonts, fitScale });
   const pathPoints = scene.pathIndexes.map((index) => getItem(circles, index));
 
   const gesture = createCameraGesture({

@@ -1,0 +1,145 @@
+import AxeBuilder from '@axe-core/playwright';
+
+import { DEAD_ROUTER, LAMP, LEADER } from './support/default-home';
+import { chooseOption } from './support/export-screen';
+import { expect, test } from './support/fixtures';
+import {
+  captureStillMap,
+  dragMap,
+  expectDeviceDetail,
+  openMap,
+  readMap,
+  tapMapPoint,
+} from './support/map-screen';
+
+test('a tap on a node opens its device', async ({ app }) => {
+  await app.launchAndScan();
+  await openMap(app);
+  const { graph, layout } = await readMap(app);
+  const lamp = graph.nodes.find(({ device }) => device.displayName === LAMP!.name)!;
+  await tapMapPoint(app, layout, layout.circles[lamp.index]!);
+  await expectDeviceDetail(app, LAMP!.name);
+});
+
+test('a tap on a link shows both directions', async ({ app }) => {
+  await app.launchAndScan();
+  await openMap(app);
+  const { graph, layout } = await readMap(app);
+  const lamp = graph.nodes.find(({ device }) => device.displayName === LAMP!.name)!;
+  const { toIndex } = graph.edges.find(
+    ({ fromIndex, usage }) => fromIndex === lamp.index && usage === 'in_use',
+  )!;
+  const [from, to] = [layout.circles[lamp.index]!, layout.circles[toIndex]!];
+  await tapMapPoint(app, layout, { x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 });
+  const nextHopName = graph.nodes[toIndex]!.device.displayName;
+  await expect(app.getByTestId('link-direction')).toContainText([
+    new RegExp(`How ${LAMP!.name} hears ${nextHopName}.*dBm`),
+    `How ${nextHopName} hears ${LAMP!.name}`,
+  ]);
+});
+
+test('"Show on map" centres the device on a map that is already open', async ({ app }) => {
+  await app.launchAndScan();
+  await openMap(app);
+  await app.openDevice(LAMP!.name);
+  await app.press('Show on map');
+  await expect(app.getByTestId('map-focus')).toContainText(/\d hops?: /);
+  await captureStillMap(app);
+  await app.getByTestId('map-canvas').click();
+  await expectDeviceDetail(app, LAMP!.name);
+});
+
+test('a device found by search shows the findings that concern it', async ({ app }) => {
+  await app.launchAndScan();
+  await openMap(app);
+  await app.press('Search the map');
+  await app.getField('Name, room or maker').fill(DEAD_ROUTER!.name);
+  await app.press(new RegExp(`^${DEAD_ROUTER!.name},`));
+  await app.getByTestId('map-finding').filter({ hasText: DEAD_ROUTER!.name }).click();
+  await expect(app.getButton('Check my fix')).toBeVisible();
+});
+
+test('panning moves the map without a React render', async ({ app, page }) => {
+  await page.addInitScript(`
+    globalThis.commitCount = 0;
+    globalThis.__REACT_DEVTOOLS_GLOBAL_HOOK__ = {
+      supportsFiber: true,
+      renderers: new Map(),
+      inject: () => 1,
+      onCommitFiberRoot: () => commitCount++,
+    };`);
+  await app.launchAndScan();
+  await openMap(app);
+  const imageBefore = await captureStillMap(app);
+  const commitCountBefore = await page.evaluate<number>('commitCount');
+  await dragMap(app);
+  expect(commitCountBefore).toBeGreaterThan(0);
+  expect(await page.evaluate('commitCount')).toBe(commitCountBefore);
+  expect((await captureStillMap(app)).equals(imageBefore)).toBe(false);
+});
+
+test('a pinch zooms in, and Fit returns to the whole map', async ({ app, page }) => {
+  await app.launchAndScan();
+  await openMap(app);
+  const wholeMap = await captureStillMap(app);
+  const session = await page.context().newCDPSession(page);
+  for (const spread of [20, 40, 60, 80, 100]) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: spread === 20 ? 'touchStart' : 'touchMove',
+      touchPoints: [-spread, spread].map((offset, id) => ({ id, x: 195 + offset, y: 400 })),
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  expect((await captureStillMap(app)).equals(wholeMap)).toBe(false);
+
+  await app.press('Fit the whole map');
+  await captureStillMap(app);
+  const { graph, layout } = await readMap(app);
+  const cornerNode = graph.islands.at(-1)!.nodes[0]!;
+  await tapMapPoint(app, layout, layout.circles[cornerNode.index]!);
+  await expectDeviceDetail(app, cornerNode.device.displayName);
+});
+
+test('the tree folds a border router and unfolds it', async ({ app }) => {
+  await app.launchAndScan();
+  await openMap(app);
+  await chooseOption(app, 'Tree');
+  const children = app.getButton(new RegExp(`through ${LEADER!.name}$`));
+  await app.press(`Collapse ${LEADER!.name}`);
+  await expect(children).toHaveCount(0);
+  await app.press(`Expand ${LEADER!.name}`);
+  await expect(children.first()).toContainText('dBm');
+});
+
+for (const view of ['Tree', 'Fabrics']) {
+  test(`a row of the ${view} view opens its device`, async ({ app }) => {
+    await app.launchAndScan();
+    await openMap(app);
+    await chooseOption(app, view);
+    const row = app.getButton(/, .*Grade A/).first();
+    const [name] = (await row.getAttribute('aria-label'))!.split(',');
+    await row.click();
+    await expectDeviceDetail(app, name!);
+  });
+}
+
+test('a scan without links or fabrics says what would add them', async ({ app }) => {
+  await app.launchAndScan({ home: { platform: 'android' } });
+  await openMap(app);
+  await expect(app.getText(/No device shared its links/)).toBeVisible();
+  await chooseOption(app, 'Fabrics');
+  await expect(app.getText('Fabrics not measured')).toBeVisible();
+});
+
+test('no view has a serious accessibility violation', async ({ app, page }) => {
+  await app.launchAndScan();
+  await openMap(app);
+  for (const view of ['2D', '3D', 'Tree', 'Fabrics']) {
+    await chooseOption(app, view);
+    await expect(page.locator('canvas').first()).toBeVisible();
+    const { violations } = await new AxeBuilder({ page }).analyze();
+    expect(
+      violations.filter(({ impact }) => impact === 'serious' || impact === 'critical'),
+    ).toEqual([]);
+  }
+});
