@@ -16,9 +16,9 @@ import {
 import { packRects } from './pack-rects';
 import { placeComponent, type PlacedNode } from './place-component';
 
-/** An island that holds most of the home is upright. The others are wide, to fit in rows below it. */
-const MAIN_ISLAND_ASPECT_RATIO = 0.82;
-const MINOR_ISLAND_ASPECT_RATIO = 1.8;
+/** The large islands share an upright area. The small ones are wide, to fit in rows below it. */
+const MAIN_AREA_ASPECT_RATIO = 0.82;
+const SMALL_ISLAND_ASPECT_RATIO = 1.8;
 const NETWORK_COMPONENT_GAP = 72;
 const GROUP_COMPONENT_GAP = 26;
 /** Frames grow with the map and the map with its frames, which converges in this many passes. */
@@ -43,13 +43,25 @@ function translateGroups(
   });
 }
 
+/** Width over height that each island should have. A large one is at least half of the largest. */
+function listAspectRatios({ islands }: MapGraph): number[] {
+  const maxNodeCount = Math.max(...islands.map(({ nodes }) => nodes.length));
+  const largeIslands = islands.filter(({ nodes }) => nodes.length >= maxNodeCount / 2);
+  const columnCount = Math.round(Math.sqrt(largeIslands.length));
+  const rowCount = Math.ceil(largeIslands.length / columnCount);
+  const largeRatio = (MAIN_AREA_ASPECT_RATIO * rowCount) / columnCount;
+  return islands.map((island) =>
+    largeIslands.includes(island) ? largeRatio : SMALL_ISLAND_ASPECT_RATIO,
+  );
+}
+
 /** The nodes of each island, in coordinates of its own. */
 function placeIslandContents(graph: MapGraph): PlacedNode[][] {
   const edgesByOrigin = groupBy(graph.edges, (edge) => edge.fromIndex);
-  return graph.islands.map(({ kind, nodes }) => {
+  const aspectRatios = listAspectRatios(graph);
+  return graph.islands.map(({ kind, nodes }, index) => {
     const edges = nodes.flatMap((node) => edgesByOrigin.get(node.index) ?? []);
-    const aspectRatio =
-      nodes.length > graph.nodes.length / 2 ? MAIN_ISLAND_ASPECT_RATIO : MINOR_ISLAND_ASPECT_RATIO;
+    const aspectRatio = getItem(aspectRatios, index);
     const components = listClusterComponents(nodes, edges).map((clusters) =>
       placeComponent(clusters, aspectRatio),
     );
