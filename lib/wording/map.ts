@@ -9,10 +9,11 @@ import { GRADES } from '@/lib/model/grade';
 import { findLink, indexRoutes } from '@/lib/model/report-index';
 import type { ScanReport } from '@/lib/model/scan';
 import type { ThreadNetwork } from '@/lib/model/topology';
+import { listUnique } from '@/lib/util/collections';
 
 import { describeFabricSlots, describeRole } from './devices';
-import { formatCount, formatDateTime, joinDetails, NOT_MEASURED } from './format';
-import { ROLE_LABELS, SEVERITY_LABELS } from './labels';
+import { formatCount, formatDateTime, formatList, joinDetails, NOT_MEASURED } from './format';
+import { getEcosystemName, ROLE_LABELS, SEVERITY_LABELS } from './labels';
 import { describeRssi, HOP_MEDIUM_LABELS, SIGNAL_LABELS } from './links';
 import { getNetworkName } from './mesh';
 
@@ -141,6 +142,11 @@ export function describeTree({ links, scan }: ScanReport): string {
   if (links.length === 0) return NO_LINKS_TEXT;
   const caveat = scan.measurements.routeCertainty === 'measured' ? '' : ' Routes are estimated.';
   return `Each device is under the one that it connects through.${caveat}`;
+}
+
+export function describeFabrics({ fabrics }: ScanReport): string {
+  const ecosystemNames = listUnique(fabrics.map(({ vendorId }) => getEcosystemName(vendorId)));
+  return `${formatCount(fabrics.length, 'fabric')}: ${formatList(ecosystemNames, 4)}. The ring around a device shows its pairing slots.`;
 }
 
 export function describeSlotUsage(slots: FabricSlots | null): string {

@@ -34,6 +34,11 @@ const SIDE_AND_CORNER_DIRECTIONS = [
 ];
 const CALLOUT_DIRECTIONS = listRingPoints({ x: 0, y: 0 }, 1, CALLOUT_DIRECTION_COUNT);
 
+/** The other end of one of a node's edges. */
+export interface EdgeEnd extends Point {
+  isWeak: boolean;
+}
+
 export interface LabelRequest {
   circle: Circle;
   size: Size;
@@ -83,16 +88,18 @@ export class LabelPlacer {
     return rect ?? null;
   }
 
-  /** Prefers a side on which the label hides no edge to one of `neighbors`. */
-  reserveAdjacentRect(request: LabelRequest, neighbors: readonly Point[]): Rect | null {
+  /** Prefers a side on which the label hides no edge of its node, and never hides a weak one. */
+  reserveAdjacentRect(request: LabelRequest, edgeEnds: readonly EdgeEnd[]): Rect | null {
     // Nodes without edges stand in a grid, where a label at a corner could belong to either of two.
-    const directions = neighbors.length > 0 ? SIDE_AND_CORNER_DIRECTIONS : SIDE_DIRECTIONS;
+    const directions = edgeEnds.length > 0 ? SIDE_AND_CORNER_DIRECTIONS : SIDE_DIRECTIONS;
     const candidates = listCandidates(request, directions, NODE_GAP);
-    const clearCandidates = candidates.filter(
-      (rect) =>
-        !neighbors.some((neighbor) => isSegmentCrossingRect(request.circle, neighbor, rect)),
-    );
-    return this.reserveRect(clearCandidates) ?? this.reserveRect(candidates);
+    const reserveClearOf = (ends: readonly EdgeEnd[]): Rect | null =>
+      this.reserveRect(
+        candidates.filter(
+          (rect) => !ends.some((end) => isSegmentCrossingRect(request.circle, end, rect)),
+        ),
+      );
+    return reserveClearOf(edgeEnds) ?? reserveClearOf(edgeEnds.filter((end) => end.isWeak));
   }
 
   /** Reserves the nearest free room at most `maxGap` from the node. */

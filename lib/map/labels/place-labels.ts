@@ -11,7 +11,7 @@ import {
 import { getItem } from '../get-item';
 import type { MapIsland, MapNode } from '../graph';
 import { isNodeDimmed, type MapScene } from '../scene';
-import type { LabelPlacer, LabelRequest } from './label-placer';
+import type { EdgeEnd, LabelPlacer, LabelRequest } from './label-placer';
 
 export type LabelVariant = 'title' | 'alert_title' | 'primary' | 'secondary' | 'dimmed';
 
@@ -46,6 +46,7 @@ interface LabelRule {
 
 const LABEL_RULES = {
   borderRouter: { rank: 0, minRadius: 0, maxCalloutGap: 60 },
+  focused: { rank: 0, minRadius: 0, maxCalloutGap: 120 },
   highlighted: { rank: 1, minRadius: 3, maxCalloutGap: 40 },
   possibleBorderRouter: { rank: 2, minRadius: 6, maxCalloutGap: 20 },
   culprit: { rank: 3, minRadius: 3.5, maxCalloutGap: 10 },
@@ -63,6 +64,7 @@ const CLOSE_UP_CALLOUT_GAP = 90;
 
 function getLabelRule(scene: MapScene, island: MapIsland, { index, symbol }: MapNode): LabelRule {
   if (symbol.kind === 'border_router') return LABEL_RULES.borderRouter;
+  if (index === scene.pathIndexes[0] || symbol.status === 'unplugged') return LABEL_RULES.focused;
   if (scene.highlightedIndexes.has(index)) return LABEL_RULES.highlighted;
   if (isNodeDimmed(scene, index)) return LABEL_RULES.dimmed;
   // A group is a tight grid, whose names are clear only when zoomed in.
@@ -91,17 +93,17 @@ export function placeTitle(
   return [{ content, nodeIndex: null, rect, pivot: { x: rect.x, y: rect.y }, calloutStart: null }];
 }
 
-function indexNeighborCircles(
-  { edges }: MapScene,
-  circles: readonly Circle[],
-): Map<number, Circle[]> {
-  const circlesByNode = new Map<number, Circle[]>();
-  edges.forEach(({ fromIndex, toIndex, usage }) => {
+function indexEdgeEnds({ edges }: MapScene, circles: readonly Circle[]): Map<number, EdgeEnd[]> {
+  const endsByNode = new Map<number, EdgeEnd[]>();
+  edges.forEach(({ fromIndex, toIndex, usage, level }) => {
     if (usage === 'spare') return;
-    appendToGroup(circlesByNode, fromIndex, getItem(circles, toIndex));
-    appendToGroup(circlesByNode, toIndex, getItem(circles, fromIndex));
+    const from = getItem(circles, fromIndex);
+    const to = getItem(circles, toIndex);
+    const isWeak = level === 'weak';
+    appendToGroup(endsByNode, fromIndex, { x: to.x, y: to.y, isWeak });
+    appendToGroup(endsByNode, toIndex, { x: from.x, y: from.y, isWeak });
   });
-  return circlesByNode;
+  return endsByNode;
 }
 
 function reserveCallout(placer: LabelPlacer, request: LabelRequest, rule: LabelRule): Rect | null {
@@ -129,7 +131,7 @@ export function placeNodeLabels(
   scene: MapScene,
   { circles, getFrame, placer, measureLabel, getText }: NodeLabelOptions,
 ): PlacedLabel[] {
-  const neighborsByNode = indexNeighborCircles(scene, circles);
+  const edgeEndsByNode = indexEdgeEnds(scene, circles);
   return scene.islands
     .flatMap((island, islandIndex) =>
       island.nodes.map((node) => ({
@@ -146,7 +148,7 @@ export function placeNodeLabels(
       const request = { circle, frame, size: measureLabel(content) };
       const adjacentRect = placer.reserveAdjacentRect(
         request,
-        neighborsByNode.get(node.index) ?? [],
+        edgeEndsByNode.get(node.index) ?? [],
       );
       const rect = adjacentRect ?? reserveCallout(placer, request, rule);
       if (!rect) return [];

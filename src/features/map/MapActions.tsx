@@ -2,16 +2,14 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { listOpenFindings } from '@/lib/map/findings';
-import { AppText } from '@/src/components/ui/AppText';
 import { IconButton } from '@/src/components/ui/IconButton';
-import { Sheet } from '@/src/components/ui/Sheet';
 import { SEVERITY_COLORS } from '@/src/design-system/colors';
 import { layout } from '@/src/design-system/layout';
 import { useCanUseFeature } from '@/src/hooks/use-feature';
 import { useAppNavigation } from '@/src/navigation/routes';
 
 import { NetworkExportSheet } from './export/NetworkExportSheet';
-import { FindingRow } from './FindingRow';
+import { MapFindingsSheet } from './MapFindingsSheet';
 import { MapSearchSheet } from './MapSearchSheet';
 import type { MapDrawing } from './use-map-drawing';
 import type { MapSelection, MapSelectionState } from './use-map-selection';
@@ -30,8 +28,7 @@ export function MapActions({
   const canExport = useCanUseFeature('network_exports');
   const [openSheet, setOpenSheet] = useState<'findings' | 'search' | 'export' | null>(null);
   const { report } = drawing;
-  const findings = listOpenFindings(report);
-  const [worstFinding] = findings;
+  const [worstFinding] = listOpenFindings(report);
   const closeSheet = (): void => setOpenSheet(null);
   const showOnMap = (selection: MapSelection): void => {
     closeSheet();
@@ -61,17 +58,11 @@ export function MapActions({
         onPress={() => (canExport ? setOpenSheet('export') : navigation.navigate('Paywall'))}
       />
       {openSheet === 'findings' && (
-        <Sheet title="Findings on the map" onClose={closeSheet}>
-          <AppText variant="detail">Choose one to light up the devices that it concerns.</AppText>
-          {findings.map((finding) => (
-            <FindingRow
-              key={finding.id}
-              report={report}
-              finding={finding}
-              onPress={() => showOnMap({ kind: 'finding', id: finding.id })}
-            />
-          ))}
-        </Sheet>
+        <MapFindingsSheet
+          report={report}
+          onSelect={(id) => showOnMap({ kind: 'finding', id })}
+          onClose={closeSheet}
+        />
       )}
       {openSheet === 'search' && (
         <MapSearchSheet

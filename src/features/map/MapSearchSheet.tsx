@@ -5,11 +5,10 @@ import type { ScanReport } from '@/lib/model/scan';
 import { describePath } from '@/lib/wording/map';
 import { DeviceRow } from '@/src/components/mesh/DeviceRow';
 import { AppText } from '@/src/components/ui/AppText';
-import { Button } from '@/src/components/ui/Button';
 import { SearchField } from '@/src/components/ui/SearchField';
 import { Sheet } from '@/src/components/ui/Sheet';
 
-const PAGE_ROW_COUNT = 12;
+import { PagedRows } from './PagedRows';
 
 interface MapSearchSheetProps {
   report: ScanReport;
@@ -20,28 +19,23 @@ interface MapSearchSheetProps {
 /** Lists every node with its path, so it is also the map's equivalent for screen readers. */
 export function MapSearchSheet({ report, onSelect, onClose }: MapSearchSheetProps): ReactNode {
   const [query, setQuery] = useState('');
-  const [rowCount, setRowCount] = useState(PAGE_ROW_COUNT);
   const devices = searchMapDevices(report, query);
   return (
     <Sheet title="Find on the map" onClose={onClose}>
       <SearchField label="Name, room or maker" query={query} onChange={setQuery} autoFocus />
       {devices.length === 0 && <AppText>No device matches. Try fewer words.</AppText>}
-      {devices.slice(0, rowCount).map((device) => (
-        <DeviceRow
-          key={device.id}
-          report={report}
-          device={device}
-          detail={describePath(report, device)}
-          onPress={() => onSelect(device.id)}
-        />
-      ))}
-      {devices.length > rowCount && (
-        <Button
-          weight="plain"
-          label="Show more"
-          onPress={() => setRowCount(rowCount + PAGE_ROW_COUNT)}
-        />
-      )}
+      <PagedRows
+        items={devices}
+        renderRow={(device) => (
+          <DeviceRow
+            key={device.id}
+            report={report}
+            device={device}
+            detail={describePath(report, device)}
+            onPress={() => onSelect(device.id)}
+          />
+        )}
+      />
     </Sheet>
   );
 }

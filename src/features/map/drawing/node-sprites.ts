@@ -25,7 +25,7 @@ function drawGlyph(
   color: string,
 ): void {
   const font = Skia.Font(fonts.typeface, circle.radius * 1.15);
-  font.setSubpixel(true);
+  // Skia's native setSubpixel throws on a boolean, although its type and web build accept one.
   font.setLinearMetrics(true);
   const [width = 0] = font.getGlyphWidths(font.getGlyphIDs(glyph));
   // Inter's signs are centred on a lower line than its capitals.

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { buildFabricsOutline } from '@/lib/map/outline/fabrics-outline';
+import { describeFabrics } from '@/lib/wording/map';
 
 import { UnavailableView } from '../UnavailableView';
 import type { MapDrawing } from '../use-map-drawing';
@@ -21,7 +22,7 @@ export function FabricsView({ drawing: { report, fonts } }: { drawing: MapDrawin
     <OutlineList
       entries={entries}
       fonts={fonts}
-      introduction="The ecosystems that your devices are paired with. Each ring shows a device's pairing slots."
+      introduction={describeFabrics(report)}
       terms={['fabric']}
     />
   );

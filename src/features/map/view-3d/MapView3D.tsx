@@ -40,6 +40,7 @@ export default function MapView3D({
 }: MapViewProps): ReactNode {
   const spatialScene = buildSpatialScene(scene);
   const [orbitCamera] = useState(() => new OrbitCamera(spatialScene, viewport));
+  const [hasRenderer, setHasRenderer] = useState(false);
   const labelPicture = useSharedValue(EMPTY_PICTURE);
 
   // Labels are placed for one camera position, so they are hidden while a gesture moves it.
@@ -86,14 +87,17 @@ export default function MapView3D({
         pointerEvents="none"
         camera={orbitCamera.camera}
         scene={SCENE_OPTIONS}
+        onCreated={() => setHasRenderer(true)}
       >
         <SceneMeshes spatialScene={spatialScene} />
       </FiberCanvas>
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={StyleSheet.absoluteFill}>
-          <SkiaCanvas style={viewport}>
-            <Picture picture={labelPicture} />
-          </SkiaCanvas>
+          {hasRenderer && (
+            <SkiaCanvas style={viewport}>
+              <Picture picture={labelPicture} />
+            </SkiaCanvas>
+          )}
         </View>
       </GestureDetector>
     </View>
