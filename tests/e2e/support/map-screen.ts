@@ -15,7 +15,9 @@ export async function openMap(app: AppDriver) {
 
 /** The latest scan, with the layout that a first visit to the map gives it. */
 export async function readMap({ page }: AppDriver) {
-  const report = await page.evaluate<ScanReport>('hopsightControls.homeStore.getState().latestReport');
+  const report = await page.evaluate<ScanReport>(
+    'hopsightControls.homeStore.getState().latestReport',
+  );
   const graph = buildMapGraph(report);
   return { report, graph, layout: computeLayout(graph) };
 }
@@ -24,7 +26,9 @@ export async function readMap({ page }: AppDriver) {
 export async function tapMapPoint(app: AppDriver, layout: MapLayout, point: Point) {
   const canvas = app.getByTestId('map-canvas');
   const viewport = (await canvas.boundingBox())!;
-  await canvas.click({ position: convertToScreen(point, getFitCamera(layout.bounds, viewport), viewport) });
+  await canvas.click({
+    position: convertToScreen(point, getFitCamera(layout.bounds, viewport), viewport),
+  });
 }
 
 /** A screenshot of the map, once two in a row are the same. */
