@@ -7,8 +7,9 @@ html {
   scrollbar-width: thin;
 }
 
-.control-panel {
-  display: none;
+/* A phone keeps `thumbColor` while a switch is on; react-native-web does not. */
+div:has(> input[role='switch']) > div:nth-child(2) {
+  background-color: #fff !important;
 }
 
 /* A desktop window shows the app at phone width, with the controls beside it. */
@@ -28,7 +29,6 @@ html {
   }
 
   .control-panel {
-    display: block;
     position: fixed;
     inset: 0 auto 0 420px;
     width: 400px;

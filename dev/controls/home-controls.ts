@@ -1,6 +1,6 @@
 import type { ServerMode } from '../home-assistant/stand-in-config';
 import { DEFAULT_SCENARIO, type Scenario } from '../simulator/scenario';
-import type { SimulatedPhoneState } from '../stand-ins/phone/simulated-phone';
+import { PHONE_AT_HOME, type SimulatedPhoneState } from '../stand-ins/phone/phone-state';
 import type { SeededRecordSet } from '../stand-ins/seeded-sources';
 import { createControlStore } from './create-control-store';
 
@@ -22,11 +22,7 @@ export const homeControls = createControlStore<HomeControls>('home', {
   platform: 'ios',
   scenario: DEFAULT_SCENARIO,
   serverMode: 'admin',
-  homePermission: true,
-  localNetworkPermission: true,
-  threadDiagnosticsAllowed: true,
-  atHome: true,
-  hasSecondHome: false,
+  ...PHONE_AT_HOME,
   latencyMs: 15,
   clockOffsetMs: 0,
   diskFull: false,

@@ -4,17 +4,9 @@ import { saveSnapshot } from '@/lib/storage/snapshot-repository';
 
 import { buildScenarioHome, type Scenario } from '../simulator/scenario';
 import { SIMULATED_CERTIFICATIONS } from '../stand-ins/certifications';
-import { createSimulatedPhone, type SimulatedPhoneState } from '../stand-ins/phone/simulated-phone';
+import { PHONE_AT_HOME } from '../stand-ins/phone/phone-state';
+import { createSimulatedPhone } from '../stand-ins/phone/simulated-phone';
 import type { PastScan } from './past-scans';
-
-const PHONE_AT_HOME: Omit<SimulatedPhoneState, 'home'> = {
-  homePermission: true,
-  localNetworkPermission: true,
-  threadDiagnosticsAllowed: true,
-  atHome: true,
-  hasSecondHome: false,
-  latencyMs: 0,
-};
 
 /** Runs and saves `scans` through the app's own sources and runner, on a simulated iPhone. */
 export async function runPastScans(

@@ -1,21 +1,9 @@
 import { compareRoutes } from '@/lib/analysis/compare/compare-scans';
-import { indexScores } from '@/lib/model/report-index';
+import { listIncidents } from '@/lib/analysis/compare/incidents';
 import type { ScanReport } from '@/lib/model/scan';
 
 function listFindingStates({ findings }: ScanReport): string {
   return findings.map(({ id, severity }) => `${id}/${severity}`).join();
-}
-
-function hasNewIncident(before: ScanReport, after: ScanReport): boolean {
-  return after.deviceScores.some(({ deviceId, evidence }) => {
-    const earlier = indexScores(before.deviceScores).get(deviceId)?.evidence;
-    return (
-      !earlier ||
-      (evidence.dropTimes.at(-1) ?? 0) > (earlier.dropTimes.at(-1) ?? 0) ||
-      evidence.rebootCount > earlier.rebootCount ||
-      evidence.detachCount > earlier.detachCount
-    );
-  });
 }
 
 /** Whether a scan shows an event, a drop, a new route or other findings. Signal noise is none of these. */
@@ -23,7 +11,7 @@ export function hasSignificantChange(before: ScanReport, after: ScanReport): boo
   return (
     after.changeEvents.length > 0 ||
     listFindingStates(before) !== listFindingStates(after) ||
-    hasNewIncident(before, after) ||
+    listIncidents(before, after).length > 0 ||
     compareRoutes(before.routes, after.routes).length > 0
   );
 }

@@ -1,3 +1,4 @@
+import { listIncidents } from '@/lib/analysis/compare/incidents';
 import { compareReports } from '@/lib/history/compare-reports';
 import { buildFeedEntries } from '@/lib/history/feed-entries';
 import { indexScores } from '@/lib/model/report-index';
@@ -10,18 +11,14 @@ import { describeFeedEntry } from './feed-entries';
 
 /** What happened between two rounds to devices that both rounds reached. */
 function describeIncidents(before: ScanReport, after: ScanReport): DeviceSentence[] {
-  return after.deviceScores.flatMap(({ deviceId, evidence, reachable }) => {
-    const earlier = indexScores(before.deviceScores).get(deviceId);
-    if (!reachable || !earlier?.reachable) return [];
-    const name = getDeviceName(after, deviceId);
-    if (evidence.rebootCount > earlier.evidence.rebootCount) {
-      return { deviceId, text: `${name} restarted` };
-    }
-    const hasDropped =
-      (evidence.dropTimes.at(-1) ?? 0) > (earlier.evidence.dropTimes.at(-1) ?? 0) ||
-      evidence.detachCount > earlier.evidence.detachCount;
-    return hasDropped ? { deviceId, text: `${name} dropped out and came back` } : [];
-  });
+  const isReachable = (report: ScanReport, deviceId: string): boolean =>
+    indexScores(report.deviceScores).get(deviceId)?.reachable === true;
+  return listIncidents(before, after)
+    .filter(({ deviceId }) => isReachable(before, deviceId) && isReachable(after, deviceId))
+    .map(({ deviceId, kind }) => ({
+      deviceId,
+      text: `${getDeviceName(after, deviceId)} ${kind === 'reboot' ? 'restarted' : 'dropped out and came back'}`,
+    }));
 }
 
 /** What a round of Watch caught, given the scan that it saved and the one before. */

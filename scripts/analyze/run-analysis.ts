@@ -11,7 +11,7 @@ import { describeSourceIssues } from '@/lib/wording/sources';
 
 import { readLedgerFile } from '../certification-list/read-ledger-file';
 import { nodeCrypto } from '../node-services/crypto';
-import { createDirectoryStore } from '../node-services/directory-store';
+import { createDirectoryStore, lockDirectory } from '../node-services/directory-store';
 import { openLocalFile } from '../node-services/files';
 import { createMemoryStore } from '../node-services/memory-store';
 import { nodeNetwork } from '../node-services/network';
@@ -41,6 +41,7 @@ export async function runAnalysis(options: AnalyzeOptions): Promise<ScanReport> 
   const certifications = options.ledgerPath
     ? await readLedgerFile(options.ledgerPath)
     : bundledCertifications;
+  if (options.storeDirectory) await lockDirectory(options.storeDirectory);
   const store = options.storeDirectory
     ? createDirectoryStore(options.storeDirectory)
     : createMemoryStore();

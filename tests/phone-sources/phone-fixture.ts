@@ -1,3 +1,4 @@
+import { PHONE_AT_HOME } from '@/dev/stand-ins/phone/phone-state';
 import { createSimulatedHome } from '@/dev/simulator/create-home';
 import { createSimulatedHomeBridge } from '@/dev/stand-ins/phone/simulated-home-bridge';
 import { DEFAULT_READ_TIMINGS } from '@/lib/sources/phone/read-limits';
@@ -7,12 +8,7 @@ export const TIMINGS = { ...DEFAULT_READ_TIMINGS, reachabilityDelayMs: 0 };
 export function createPhoneFixture(stateOverrides = {}) {
   const state = {
     home: createSimulatedHome({ seed: 3, deviceCount: 80 }),
-    homePermission: true,
-    localNetworkPermission: true,
-    threadDiagnosticsAllowed: true,
-    atHome: true,
-    hasSecondHome: false,
-    latencyMs: 0,
+    ...PHONE_AT_HOME,
     ...stateOverrides,
   };
   const findDevice = (role) =>

@@ -12,6 +12,15 @@ export interface SimulatedPhoneState {
   latencyMs: number;
 }
 
+export const PHONE_AT_HOME: Omit<SimulatedPhoneState, 'home'> = {
+  homePermission: true,
+  localNetworkPermission: true,
+  threadDiagnosticsAllowed: true,
+  atHome: true,
+  hasSecondHome: false,
+  latencyMs: 0,
+};
+
 export async function simulateLatency(latencyMs: number): Promise<void> {
   if (latencyMs > 0) await new Promise((resolve) => setTimeout(resolve, latencyMs));
 }

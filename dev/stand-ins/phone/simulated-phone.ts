@@ -6,8 +6,6 @@ import type { SimulatedPhoneState } from './phone-state';
 import { createSimulatedDiscoveryBridge } from './simulated-discovery-bridge';
 import { createSimulatedHomeBridge } from './simulated-home-bridge';
 
-export type { SimulatedPhoneState };
-
 export interface SimulatedPhoneOptions {
   platform: AppInfo['platform'];
   /** Called at each native call, so the state can change between scans. */

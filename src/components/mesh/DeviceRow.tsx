@@ -41,7 +41,13 @@ export function DeviceRow({
   const isStale = device.reachable !== null && !device.observed;
   const subtitle =
     detail ??
-    joinDetails([describeRole(device), device.room, device.muted && 'Muted', isStale && 'Stale']);
+    joinDetails([
+      describeRole(device),
+      device.isBorderRouter && device.modelName,
+      device.room,
+      device.muted && 'Muted',
+      isStale && 'Stale',
+    ]);
   const spokenScore = score?.grade ? `score ${score.score}, grade ${score.grade}` : 'no score';
   return (
     <Touchable

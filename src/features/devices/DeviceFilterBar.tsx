@@ -23,7 +23,7 @@ export function DeviceFilterBar({ filter, onChange }: DeviceFilterBarProps): Rea
     <View style={layout.column}>
       <View style={styles.search}>
         <SearchField
-          label="Search by name, room or model"
+          label="Search by name or room"
           query={filter.query}
           onChange={(query) => onChange({ ...filter, query })}
         />
