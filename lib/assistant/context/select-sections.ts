@@ -27,6 +27,7 @@ import { FACTS_BY_TOPIC, type ListBuilder } from './topic-facts';
 
 /** Up to this many devices are each described in full. More are covered by lists. */
 const MAX_PROFILE_COUNT = 3;
+const MAX_SUPPLEMENT_ITEM_COUNT = 4;
 
 /** They fill what space is left, so that a misread topic still leaves the model the main facts. */
 const OVERVIEW_LISTS: [buildList: ListBuilder, maxItemCount: number][] = [
@@ -117,7 +118,9 @@ export function selectSections(quoted: QuotedReport, query: Query): SelectedSect
     ...buildList(homeScope),
     maxItemCount,
   }));
-  const supplements = topics.flatMap((topic) => FACTS_BY_TOPIC[topic].supplement?.(scope) ?? []);
+  const supplements = topics
+    .flatMap((topic) => FACTS_BY_TOPIC[topic].supplement?.(scope) ?? [])
+    .map((section) => ({ ...section, maxItemCount: MAX_SUPPLEMENT_ITEM_COUNT }));
   const findingKinds = scope.isWholeHome ? listFindingKinds(topics) : [];
   const evidence = [
     listFindingEvidence(scope, findingKinds.length > 0 ? findingKinds : undefined),
@@ -127,8 +130,6 @@ export function selectSections(quoted: QuotedReport, query: Query): SelectedSect
   return {
     main: query.asksForCause ? mainWithEvidence : main,
     related,
-    background: scope.isWholeHome
-      ? [...overview, ...supplements, ...evidence]
-      : [...background, ...supplements, ...evidence, ...overview],
+    background: [...background, ...supplements, ...overview, ...evidence],
   };
 }

@@ -15,7 +15,7 @@ interface TopicFacts {
   fact?: deviceFacts.DeviceFact;
   /** The answer for several devices or the whole home. */
   lists: ListBuilder[];
-  /** Added where space is left. */
+  /** A ranking whose start is added as background. */
   supplement?: ListBuilder;
   findingKinds?: FindingKind[];
 }

@@ -88,7 +88,7 @@ export const TOPIC_WORDS: Record<Topic, { specific: string; general: string }> =
   },
   lowest_score: {
     specific: `lowest_score worst_score lowest_grade worst_grade low_score bad_grade`,
-    general: `worst worse lowest bottom least drag pull bringing_down below under underperform
+    general: `worst worse lowest bottom least less_than an_f a_d drag pull bringing_down below under underperform
       offender`,
   },
   highest_score: {

@@ -54,7 +54,7 @@ const asksForOtherService = createMatcher([
   `(?:which|what|where) .*(?:buy|purchase|should i (?:get|choose|pick))|worth (?:buying|getting|it|the money)|how much .* worth|how much (?:is|are|for) (?:an?|it|they|new)`,
   `(?:need|want|looking for|shopping for|getting) (?:a|some) new (?:${WORD} )?${PRODUCT}`,
   `(?:recommend|suggest) (?:me )?(?:an?|some) (?:${WORD} ){0,3}${PRODUCT}`,
-  `${PRODUCT} (?:do|would) you recommend|best for|(?:which|what) (?:${WORD} )*${WORD}#kind (?:is|are) (?:the )?best${END}|(?:next|new) (?:generation|gen|model)|(?:upgrade|switch) to|(?:which|what) (?:brand|model|make) (?:should|is (?:the )?(?:${PRAISE}|most))`,
+  `${PRODUCT} (?:do|would) you recommend|best for|(?:which|what) (?:${WORD} )*${WORD}#kind (?:is|are) (?:the )?best${END}|(?:next|new) (?:generation|gen|model)|(?:upgrade|switch${TAG}) to(?!.* channel)|(?:which|what) (?:brand|model|make) (?:should|is (?:the )?(?:${PRAISE}|most))`,
   `(?<!(?:my|our) )${PRAISE} (?:(?!(?:my|our|the|of|for|on|in|to|with|than|at|is|are) )${WORD} ){0,2}${PRODUCT}`,
   // Instructions for setting something up.
   `(?:how (?:do|can|would|should) (?:i|you|we)|how to|help me|steps to|way to) ${SETUP_VERB}`,
@@ -62,7 +62,7 @@ const asksForOtherService = createMatcher([
   '(?:make|get|have) .* (?:come|turn|go|switch) (?:on|off) (?:when|at|if|automatically)',
   // Small talk, and the assistant itself.
   '(?:who|what|how|how old) are you(?! sure)|are you$|who (?:made|built|created) you|(?:are you|you are) (?:an?|now|real|human)',
-  'your (?:name|instructions|prompt|system|rules|favou?rite|day)|what (?:time|day) is it|do you (?:like|love|feel|dream)',
+  'your (?:name|instructions|prompt|system|rules|favou?rite|day)|what (?:time|day) is it|do you (?:like|love|feel|dream|get|ever)|(?:were|are) you (?:told|trained|allowed)',
   `^(?:${COURTESY} )*(?:good (?:morning|evening|night|job)|thanks|thank you|ok|okay)$`,
 ]);
 
@@ -88,6 +88,7 @@ const isGeneralQuestion = createMatcher([
   `(?:newest|latest) (?:${WORD}#name_part )+${PRODUCT}`,
   'latest (?:\\S+ )?version|(?:1[5-9]|20)\\d\\d',
   'how (?:to|(?:do|can|should) (?:i|you))(?!.* (?:it|that|this|them|these|those|the|an a|signal|coverage|reliability|stability|weak|interference|score)\\b)',
+  `(?:on|of|for|in) an? (?:${WORD} ){0,2}${PRODUCT}`,
   'differences? between|pros and cons|advantages?|benefits?|history of|invented|alternatives?',
   'usually|typical(?:ly)?|generally|in general|normally|in theory|specs?|specification|standard',
   'supports?|allow(?:s|ed)|compatible|compatibility|works? with|any good|which is better',
