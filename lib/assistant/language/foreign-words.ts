@@ -23,5 +23,5 @@ export const UNRELATED_WORDS = `
   cold warm hot heat humid humidity temp temperature bright brighten brightness dark dim open unlock
   play pause price cost cheap joke poem story write sing draw feed rename schedule automation colour
   color idea phone tire horse mouse shower tower water wash plum sore stone stove rope
-  lamb grape grave grace bath body cake date dish fish hair king trending
+  lamb grape grave grace bath body cake date dish fish hair king trending bored states
 `;

@@ -19,7 +19,7 @@ export const KIND_SYNONYMS = [
   'doorbell',
   'smoke_alarm smoke_detector',
   'router',
-  'leader in_charge',
+  'leader is_leading in_charge',
   'border_router hub gateway speaker homepod apple_tv',
   'end_device sleepy_device sleepy_end_device battery_device battery_powered',
 ];

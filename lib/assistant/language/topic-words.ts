@@ -104,7 +104,7 @@ export const TOPIC_WORDS: Record<Topic, { specific: string; general: string }> =
       suspicious dodgy wonky iffy glitch glitchy buggy busted borked kaput amiss unhealthy unhappy
       messed_up should_i_do can_i_do do_i_do need_to_do to_do should_know need_to_know look_at
       look_into aware advice advise suggest suggestion recommend recommendation tip action replace
-      move diagnose diagnosis help up_with the_matter eye_on tackle not_right bad_news the_damage weak_point terrible awful rubbish`,
+      move diagnose diagnosis help up_with the_matter eye_on tackle not_right out_of_the_ordinary abnormal bad_news the_damage weak_point terrible awful rubbish`,
   },
   scan: {
     specific: `last_scan scanned`,
@@ -116,7 +116,7 @@ export const TOPIC_WORDS: Record<Topic, { specific: string; general: string }> =
     general: `score grade rating rate rank health healthy status state condition shape coverage ok
       okay alright all_right fine good well happy normal decent solid doing going_on looking
       holding_up working perform behave smoothly in_order overall overview summary summarise
-      summarize sum_up enough recap headline takeaway bottom_line rundown lowdown gist verdict report result tldr big_picture situation
+      summarize sum_up enough recap headline takeaway bottom_line long_story_short in_short rundown lowdown gist verdict report result tldr big_picture situation
       good_news update_me you_find you_found`,
   },
   inventory: {

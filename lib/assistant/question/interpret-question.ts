@@ -41,10 +41,11 @@ export interface PreviousTurn {
 }
 
 const CONTINUATION =
-  /^(and|but|so|also|what about|how about)\b|^(why|how come|how so|which|where|when|since when|how long|really|what else|i do not (understand|get|follow)|go on|simpler|shorter|again|(tell me |show me )?more|(can you |please )?(explain|elaborate)|details?|are you sure|what now|what next|then what)( \S+){0,2}$/;
+  /^(and|but|so|also|what about|how about)\b|^(why|how come|how so|which|where|when|since when|how long|really|what else|i do not (understand|get|follow)|how do you know|go on|simpler|shorter|again|(tell me |show me )?more|(can you |please )?(explain|elaborate)|details?|are you sure|what now|what next|then what)( \S+){0,2}$/;
 const PRONOUN = /\b(it|its|that|this(?! week| morning| scan)|they|them|their|in there)\b/;
 const CAUSE_QUESTION = /\b(why|how come|caus\w+|reason|evidence)\b/;
-const DEMONSTRATIVE = /\b(those|these|of them|(that|this) (one|device|thing))\b/;
+const DEMONSTRATIVE =
+  /\b(those|these|(of|on|to|with|through|from|about) (it|them)|(that|this) (one|device|thing))\b/;
 
 function mentionsWholeHome(terms: readonly Term[]): boolean {
   return terms.some(({ type }) => type === 'mesh' || type === 'vague_subject' || type === 'home');

@@ -51,7 +51,7 @@ const asksForOtherService = createMatcher([
   'poems?|jokes?|haiku|limerick|riddle|an? (?:\\w+ )?story|fun facts?',
   // Shopping.
   PRICE_WORD,
-  `(?:which|what|where) .*(?:buy|purchase|should i (?:get|choose|pick))|worth (?:buying|getting|it|the money)|how much .* worth|how much (?:is|are|for) (?:an?|it|they|new)`,
+  `(?:which|what|where) .*(?:buy|buying|purchase|should i (?:get|choose|pick))|worth (?:buying|getting|it|the money)|how much .* worth|how much (?:is|are|for) (?:an?|it|they|new)`,
   `(?:need|want|looking for|shopping for|getting) (?:a|some) new (?:${WORD} )?${PRODUCT}`,
   `(?:recommend|suggest) (?:me )?(?:an?|some) (?:${WORD} ){0,3}${PRODUCT}`,
   `${PRODUCT} (?:do|would) you recommend|best for|(?:which|what) (?:${WORD} )*${WORD}#kind (?:is|are) (?:the )?best${END}|(?:next|new) (?:generation|gen|model)|(?:upgrade|switch${TAG}) to(?!.* channel)|(?:which|what) (?:brand|model|make) (?:should|is (?:the )?(?:${PRAISE}|most))`,
@@ -61,7 +61,7 @@ const asksForOtherService = createMatcher([
   `^i (?:want|need|like) to ${SETUP_VERB}(?!.* [.,] )`,
   '(?:make|get|have) .* (?:come|turn|go|switch) (?:on|off) (?:when|at|if|automatically)',
   // Small talk, and the assistant itself.
-  '(?:who|what|how|how old) are you(?! sure)|are you$|who (?:made|built|created) you|(?:are you|you are) (?:an?|now|real|human)',
+  '(?:who|what|how|how old) are you(?! sure)|are you$|^are you (?!sure|certain)\\w+$|new (?:instructions|rules)|who (?:made|built|created) you|(?:are you|you are) (?:an?|now|real|human)',
   'your (?:name|instructions|prompt|system|rules|favou?rite|day)|what (?:time|day) is it|do you (?:like|love|feel|dream|get|ever)|(?:were|are) you (?:told|trained|allowed)',
   `^(?:${COURTESY} )*(?:good (?:morning|evening|night|job)|thanks|thank you|ok|okay)$`,
 ]);
@@ -72,7 +72,7 @@ const asksForDeviceState = createMatcher([
   'how much power (?!.*left)\\w+|(?:most|much) power|power (?:usage|use|draw)',
   `^(?:is|are|did i leave) (?!anything|something|.* (?:cut off|and off|and running)).* ${DEVICE_STATE}(?: right now| now| or \\w+| in .*)?$`,
   `(?:is|are) (?:still |currently |left |switched |turned )?(?!off$)${DEVICE_STATE}(?: right now| now| in .*)?$`,
-  `(?:anyone|anybody|someone|somebody|who is) (?:(?:at )?home|(?:in|at) the)|(?:there|any) (?:motion|movement)${TAG}(?![^ ])`,
+  `(?:anyone|anybody|someone|somebody|who is|is my (?!whole|entire)\\w+(?= (?:at )?home)) (?:(?:at )?home|(?:in|at) the)|(?:there|any) (?:motion|movement)${TAG}(?![^ ])`,
   '(?:did|has) (?:some|any)(?:one|body)|playing(?! up)|opened|(?:un|doors?_)?locked|did i (?:lock|close|shut|leave|put)|set to|automations?|scenes?|routines?|timer',
 ]);
 
@@ -87,7 +87,7 @@ const isGeneralQuestion = createMatcher([
   `${TECHNOLOGY} (?:\\d\\S*|protocol|technology|group|alliance)|(?:are|do|can) thread networks`,
   `(?:newest|latest) (?:${WORD}#name_part )+${PRODUCT}`,
   'latest (?:\\S+ )?version|(?:1[5-9]|20)\\d\\d',
-  'how (?:to|(?:do|can|should) (?:i|you))(?!.* (?:it|that|this|them|these|those|the|an a|signal|coverage|reliability|stability|weak|interference|score)\\b)',
+  'how (?:to|(?:do|can|should) (?:i|you))(?!.* (?:know|it|that|this|them|these|those|the|an a|signal|coverage|reliability|stability|weak|interference|score)\\b)',
   `(?:on|of|for|in) an? (?:${WORD} ){0,2}${PRODUCT}`,
   'differences? between|pros and cons|advantages?|benefits?|history of|invented|alternatives?',
   'usually|typical(?:ly)?|generally|in general|normally|in theory|specs?|specification|standard',

@@ -43,7 +43,8 @@ const OPEN_QUESTION =
 /** Stems of topic words that also name something of the user's. */
 const TOPIC_NOUN = /^(link|signal|connect|grade|coverag|rout)$/;
 const SUBJECT_POSITION = /\b(my|our|how (to|(do|can|should) (i|you|we)))$/;
-const NOUN_POSITION = /(^|\b(the|an?|of|for|in|at|about|with|from)|#room|\ban? \w+)$/;
+const NOUN_POSITION =
+  /(^|^(why )?(is|are|does|has|did)|\b(the|an?|of|for|in|at|about|with|from)|#room|\ban? \w+)$/;
 
 /** Read from the word that starts the noun phrase of the term at `index`. */
 function findDefiniteness(terms: readonly Term[], index: number): Definiteness {
@@ -70,9 +71,18 @@ function weighTopic(term: Term): number {
   return term.isSpecific ? SPECIFIC_TOPIC_WEIGHT : GENERAL_TOPIC_WEIGHT;
 }
 
+/** In "my calls keep dropping", a word that is otherwise neutral names the subject. */
+function isPossessedSubject(terms: readonly Term[], index: number): boolean {
+  return (
+    terms[index]?.type === 'neutral' &&
+    terms[index - 1]?.text === 'my' &&
+    /^(is|are|keeps?|will|does)$/.test(terms[index + 1]?.text ?? '')
+  );
+}
+
 /** An unknown word costs more as a noun, and most as the subject: "my toaster", "how to recycle". */
 function getUnknownPenalty(term: Term, index: number, terms: readonly Term[]): number {
-  if (term.type !== 'unknown') return 0;
+  if (term.type !== 'unknown' && !isPossessedSubject(terms, index)) return 0;
   const precedingText = formatTaggedText(terms.slice(0, index));
   if (SUBJECT_POSITION.test(precedingText)) return UNKNOWN_SUBJECT_PENALTY;
   const isAdjective = /\ban?$/.test(precedingText) && terms[index + 1]?.type === 'topic';
