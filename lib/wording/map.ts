@@ -134,8 +134,8 @@ export function describeMissingDirection(
 ): string {
   const lqiOut = findLink(report.links, neighbor.id, reporter.id)?.lqiOut ?? null;
   return lqiOut === null
-    ? `${NOT_MEASURED}. It publishes no reading of this link.`
-    : `LQI ${lqiOut} of 3, according to ${neighbor.displayName}. It publishes no reading of its own.`;
+    ? `${NOT_MEASURED}. ${reporter.displayName} publishes no reading of this link.`
+    : `LQI ${lqiOut} of 3, according to ${neighbor.displayName}. The signal strength is not measured.`;
 }
 
 export function describeTree({ links, scan }: ScanReport): string {
@@ -145,8 +145,11 @@ export function describeTree({ links, scan }: ScanReport): string {
 }
 
 export function describeFabrics({ fabrics }: ScanReport): string {
-  const ecosystemNames = listUnique(fabrics.map(({ vendorId }) => getEcosystemName(vendorId)));
-  return `${formatCount(fabrics.length, 'fabric')}: ${formatList(ecosystemNames, 4)}. The ring around a device shows its pairing slots.`;
+  const vendorIds = listUnique(fabrics.flatMap(({ vendorId }) => vendorId ?? []));
+  const separator = vendorIds.length === fabrics.length ? ':' : ', including';
+  const names =
+    vendorIds.length > 0 ? `${separator} ${formatList(vendorIds.map(getEcosystemName), 4)}` : '';
+  return `${formatCount(fabrics.length, 'fabric')}${names}. A ring around a device shows its pairing slots, if it reports them.`;
 }
 
 export function describeSlotUsage(slots: FabricSlots | null): string {

@@ -142,7 +142,10 @@ export function placeNodeLabels(
       })),
     )
     .filter(({ circle, rule }) => circle.radius >= rule.minRadius && placer.isInArea(circle))
-    .sort((first, second) => first.rule.rank - second.rule.rank)
+    .sort(
+      (first, second) =>
+        first.rule.rank - second.rule.rank || second.circle.radius - first.circle.radius,
+    )
     .flatMap(({ node, circle, frame, rule }): PlacedLabel[] => {
       const content = { text: getText(node), variant: getLabelVariant(scene, node) };
       const request = { circle, frame, size: measureLabel(content) };

@@ -4,9 +4,9 @@ import { listOpenFindings } from '@/lib/map/findings';
 import type { ScanReport } from '@/lib/model/scan';
 import { AppText } from '@/src/components/ui/AppText';
 import { Sheet } from '@/src/components/ui/Sheet';
+import { PagedRows } from '@/src/features/history/PagedRows';
 
 import { FindingRow } from './FindingRow';
-import { PagedRows } from './PagedRows';
 
 interface MapFindingsSheetProps {
   report: ScanReport;

@@ -7,8 +7,7 @@ import { DeviceRow } from '@/src/components/mesh/DeviceRow';
 import { AppText } from '@/src/components/ui/AppText';
 import { SearchField } from '@/src/components/ui/SearchField';
 import { Sheet } from '@/src/components/ui/Sheet';
-
-import { PagedRows } from './PagedRows';
+import { PagedRows } from '@/src/features/history/PagedRows';
 
 interface MapSearchSheetProps {
   report: ScanReport;

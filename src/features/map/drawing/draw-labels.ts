@@ -1,7 +1,13 @@
 import type { SkCanvas, SkPaint, SkPicture } from '@shopify/react-native-skia';
 
 import { type Camera, convertToScreen } from '@/lib/map/camera';
-import { areRectsOverlapping, type Point, type Rect, type Size } from '@/lib/map/geometry';
+import {
+  areRectsOverlapping,
+  isRectInside,
+  type Point,
+  type Rect,
+  type Size,
+} from '@/lib/map/geometry';
 import type { PlacedLabel } from '@/lib/map/labels/place-labels';
 import { colors } from '@/src/design-system/colors';
 
@@ -11,6 +17,7 @@ import type { GetLabelSprite } from './text-sprites';
 
 /** A label that the UI thread can draw at any scale. `pivot` and `callout` are in map units. */
 export interface DrawableLabel {
+  nodeIndex: number | null;
   picture: SkPicture;
   pivot: Point;
   /** In points, relative to `pivot`. */
@@ -26,12 +33,28 @@ export function createDrawableLabels(
 ): DrawableLabel[] {
   const paint = getPaint({ color: colors.textStrong, opacity: 0.6, strokeWidth: 1 });
   const convertToMapUnits = ({ x, y }: Point): Point => ({ x: x / scale, y: y / scale });
-  return labels.map(({ content, rect, pivot, calloutStart }) => ({
+  return labels.map(({ content, nodeIndex, rect, pivot, calloutStart }) => ({
+    nodeIndex,
     picture: getSprite(content).picture,
     pivot: convertToMapUnits(pivot),
     box: { ...rect, x: rect.x - pivot.x, y: rect.y - pivot.y },
     callout: calloutStart && { start: convertToMapUnits(calloutStart), paint },
   }));
+}
+
+/** The index of the node whose label covers `point`, which is in map units. */
+export function findLabelledNodeIndex(
+  labels: readonly DrawableLabel[],
+  point: Point,
+  scale: number,
+): number | null {
+  const label = labels.find(({ pivot, box }) =>
+    isRectInside(
+      { x: (point.x - pivot.x) * scale, y: (point.y - pivot.y) * scale, width: 0, height: 0 },
+      box,
+    ),
+  );
+  return label?.nodeIndex ?? null;
 }
 
 /** Draws the labels that are in view, at a size that does not depend on the camera. */

@@ -6,13 +6,13 @@ import { useDerivedValue } from 'react-native-reanimated';
 
 import { convertToScreen, getFitCamera, getSceneCamera, zoomCamera } from '@/lib/map/camera';
 import { getItem } from '@/lib/map/get-item';
-import { findHit } from '@/lib/map/hit-test';
+import { findHit, type MapHit } from '@/lib/map/hit-test';
 
 import type { MapViewProps } from '../map-view';
 import { createCameraGesture } from './create-camera-gesture';
 import { LitPath } from './LitPath';
 import { animateCamera, readCamera, useAnimatedCamera } from './use-animated-camera';
-import { useLabelPicture } from './use-label-picture';
+import { useLabels } from './use-labels';
 import { useScenePictures } from './use-scene-pictures';
 
 export function MapView2D({
@@ -44,7 +44,7 @@ export function MapView2D({
     const origin = convertToScreen({ x: 0, y: 0 }, current, viewport);
     return [{ translateX: origin.x }, { translateY: origin.y }, { scale: current.scale }];
   });
-  const labelPicture = useLabelPicture(camera, { scene, viewport, getLabelSprite, fitScale });
+  const labels = useLabels(camera, { scene, viewport, getLabelSprite, fitScale });
   const { edgePicture, nodePicture } = useScenePictures(camera, { scene, fonts, fitScale });
   const pathPoints = scene.pathIndexes.map((index) => getItem(circles, index));
 
@@ -55,7 +55,11 @@ export function MapView2D({
     minScale: fitScale,
     minPanPointerCount: isInScrollView ? 2 : 1,
     onTap: (point, scale) => {
-      const hit = findHit(scene, circles, point, scale);
+      const labelledIndex = labels.findNodeIndex(point, scale);
+      const hit: MapHit | null =
+        labelledIndex === null
+          ? findHit(scene, circles, point, scale)
+          : { kind: 'node', node: getItem(scene.nodes, labelledIndex) };
       if (hit) onPress(hit);
     },
   });
@@ -71,7 +75,7 @@ export function MapView2D({
             )}
             <Picture picture={nodePicture} />
           </Group>
-          <Picture picture={labelPicture} />
+          <Picture picture={labels.picture} />
         </Canvas>
       </View>
     </GestureDetector>

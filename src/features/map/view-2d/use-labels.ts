@@ -8,9 +8,15 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import type { Point } from '@/lib/map/geometry';
 import { getLevelScale, getZoomLevel, placeMapLabels } from '@/lib/map/labels/map-labels';
 
-import { createDrawableLabels, type DrawableLabel, drawLabels } from '../drawing/draw-labels';
+import {
+  createDrawableLabels,
+  type DrawableLabel,
+  drawLabels,
+  findLabelledNodeIndex,
+} from '../drawing/draw-labels';
 import { recordPicture } from '../drawing/record-picture';
 import type { MapViewProps } from '../map-view';
 import { type AnimatedCamera, readCamera } from './use-animated-camera';
@@ -19,9 +25,20 @@ type LabelInputs = Pick<MapViewProps, 'scene' | 'viewport' | 'getLabelSprite'> &
   fitScale: number;
 };
 
+interface Labels {
+  picture: DerivedValue<SkPicture>;
+  /** The node whose label is drawn at `point`, which is in map units. */
+  findNodeIndex: (point: Point, scale: number) => number | null;
+}
+
 interface LabelSet {
   zoomLevel: number;
   labels: DrawableLabel[];
+}
+
+function selectLabels(labelSets: readonly LabelSet[], currentLevel: number): DrawableLabel[] {
+  'worklet';
+  return labelSets.find(({ zoomLevel }) => zoomLevel <= currentLevel)?.labels ?? [];
 }
 
 /** The returned function adds one zoom level, and lists all that it has, highest first. */
@@ -49,10 +66,10 @@ function createLabelSetLoader({
  * The labels in view. A zoom level is placed on the JavaScript thread when it is first reached.
  * Until then the UI thread draws a lower level, whose labels cannot overlap either.
  */
-export function useLabelPicture(
+export function useLabels(
   camera: AnimatedCamera,
   { scene, viewport, getLabelSprite, fitScale }: LabelInputs,
-): DerivedValue<SkPicture> {
+): Labels {
   const loadLabelSets = useMemo(
     () => createLabelSetLoader({ scene, viewport, getLabelSprite, fitScale }),
     [scene, viewport, getLabelSprite, fitScale],
@@ -78,13 +95,17 @@ export function useLabelPicture(
     },
   );
 
-  return useDerivedValue(() => {
+  const picture = useDerivedValue(() => {
     'worklet';
     const current = readCamera(camera);
-    const currentLevel = getZoomLevel(current.scale, fitScale);
-    const labelSet = labelSets.get().find(({ zoomLevel }) => zoomLevel <= currentLevel);
+    const labels = selectLabels(labelSets.get(), getZoomLevel(current.scale, fitScale));
     return recordPicture({ x: 0, y: 0, width: viewport.width, height: viewport.height }, (canvas) =>
-      drawLabels(canvas, labelSet?.labels ?? [], current, viewport),
+      drawLabels(canvas, labels, current, viewport),
     );
   });
+  const findNodeIndex: Labels['findNodeIndex'] = (point, scale) => {
+    const zoomLevel = getZoomLevel(scale, fitScale);
+    return findLabelledNodeIndex(selectLabels(loadLabelSets(zoomLevel), zoomLevel), point, scale);
+  };
+  return { picture, findNodeIndex };
 }
