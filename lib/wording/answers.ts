@@ -66,12 +66,13 @@ export function describeHomeScore({ homeScore, meshGrade }: Scan): string {
   return `Your home health score ${score}, and your mesh grade ${meshGrade ? `is ${meshGrade}` : 'was not measured'}.`;
 }
 
-export function describeChangeCount({ scan, devices }: ScanReport, changeCount: number): string {
+export function isFirstScan({ scan, devices }: ScanReport): boolean {
+  return listIdentifiedDevices(devices).every((device) => device.createdAt === scan.finishedAt);
+}
+
+export function describeChangeCount(report: ScanReport, changeCount: number): string {
   if (changeCount > 0) return `${formatCount(changeCount, 'change')} since the scan before.`;
-  const isFirstScan = listIdentifiedDevices(devices).every(
-    (device) => device.createdAt === scan.finishedAt,
-  );
-  return isFirstScan
+  return isFirstScan(report)
     ? 'There is no earlier scan of these devices to compare with yet.'
     : 'No changes to report since the scan before.';
 }

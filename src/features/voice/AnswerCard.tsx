@@ -5,7 +5,12 @@ import { listDevicesNeedingAttention } from '@/lib/analysis/scoring/attention';
 import { gradeScore } from '@/lib/analysis/scoring/grade-scale';
 import type { ScanReport } from '@/lib/model/scan';
 import type { AnswerTopic } from '@/lib/model/voice-summary';
-import { ANSWER_LABELS, describeAnswer, listUnmutedChanges } from '@/lib/wording/answers';
+import {
+  ANSWER_LABELS,
+  describeAnswer,
+  isFirstScan,
+  listUnmutedChanges,
+} from '@/lib/wording/answers';
 import { formatAge } from '@/lib/wording/format';
 import { AppText } from '@/src/components/ui/AppText';
 import { Card } from '@/src/components/ui/Card';
@@ -19,6 +24,8 @@ export interface AnswerProps {
   topic: AnswerTopic;
 }
 
+const UNMEASURED_FIGURE = { value: null, color: colors.unknownText };
+
 function getFigure({ report, topic }: AnswerProps): { value: number | null; color: string } {
   switch (topic) {
     case 'score': {
@@ -26,11 +33,12 @@ function getFigure({ report, topic }: AnswerProps): { value: number | null; colo
       return { value, color: getGradeColor(value === null ? null : gradeScore(value)) };
     }
     case 'attention': {
-      if (report.scan.homeScore === null) return { value: null, color: colors.unknownText };
+      if (report.scan.homeScore === null) return UNMEASURED_FIGURE;
       const value = listDevicesNeedingAttention(report).length;
       return { value, color: value > 0 ? colors.caution : colors.accent };
     }
     case 'changes':
+      if (isFirstScan(report)) return UNMEASURED_FIGURE;
       return { value: listUnmutedChanges(report).length, color: colors.information };
   }
 }
