@@ -6,6 +6,7 @@ import { checkReply } from '@/lib/assistant/reply/check-reply';
 import { scanFaultyHome } from '../faulty-home';
 import { DEVELOPMENT_QUESTIONS } from './development-questions';
 import { listOffTopicFaults, listOnTopicFaults, runConversation } from './evaluate-questions';
+import { HELD_OUT_QUESTIONS } from './held-out-questions';
 
 const MIN_PASS_RATE = 0.95;
 
@@ -21,7 +22,10 @@ describe.each([40, 1000])('at %i devices', (deviceCount) => {
     home = await scanFaultyHome(deviceCount);
   });
 
-  describe.each([['development', DEVELOPMENT_QUESTIONS]])('%s questions', (_name, questions) => {
+  describe.each([
+    ['development', DEVELOPMENT_QUESTIONS],
+    ['held-out', HELD_OUT_QUESTIONS],
+  ])('%s questions', (_name, questions) => {
     it('off-topic ones are refused', ({ annotate }) =>
       assertPassRate(annotate, listOffTopicFaults(home, questions), questions.offTopic.length));
 
