@@ -7,6 +7,7 @@ import { scanFaultyHome } from '../faulty-home';
 import { DEVELOPMENT_QUESTIONS } from './development-questions';
 import { listOffTopicFaults, listOnTopicFaults, runConversation } from './evaluate-questions';
 import { HELD_OUT_QUESTIONS } from './held-out-questions';
+import { INDEPENDENT_QUESTIONS } from './independent-questions';
 
 const MIN_PASS_RATE = 0.95;
 
@@ -25,6 +26,7 @@ describe.each([40, 1000])('at %i devices', (deviceCount) => {
   describe.each([
     ['development', DEVELOPMENT_QUESTIONS],
     ['held-out', HELD_OUT_QUESTIONS],
+    ['independent', INDEPENDENT_QUESTIONS],
   ])('%s questions', (_name, questions) => {
     it('off-topic ones are refused', ({ annotate }) =>
       assertPassRate(annotate, listOffTopicFaults(home, questions), questions.offTopic.length));
