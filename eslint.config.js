@@ -64,6 +64,15 @@ module.exports = defineConfig([
     rules: {
       'import/no-unresolved': 'off',
       'import/namespace': 'off',
+      'import/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'always',
+        },
+      ],
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
     },

@@ -1,7 +1,6 @@
-import type { ComponentType } from 'react';
-
 import { App } from '@/app/App';
 import { getHomeStore } from '@/src/store/home-store';
+import type { ComponentType } from 'react';
 
 import { ControlPanel } from './controls/ControlPanel';
 import { seedHistory } from './history/seed-history';

@@ -8,6 +8,8 @@ import { VoiceEffects } from '@/src/features/voice/VoiceEffects';
 import { navigationRef, type RootParamList } from '@/src/navigation/routes';
 import { useSetting } from '@/src/store/settings-store';
 
+import { TabNavigator } from './TabNavigator';
+import { navigationTheme } from './theme';
 import { AnswerScreen } from '../screens/AnswerScreen';
 import { ChangesScreen } from '../screens/ChangesScreen';
 import { CheckFixScreen } from '../screens/CheckFixScreen';
@@ -29,8 +31,6 @@ import { SupportScreen } from '../screens/SupportScreen';
 import { WatchScreen } from '../screens/WatchScreen';
 import { WeakLinksScreen } from '../screens/WeakLinksScreen';
 import { WhatIfScreen } from '../screens/WhatIfScreen';
-import { TabNavigator } from './TabNavigator';
-import { navigationTheme } from './theme';
 
 const Stack = createNativeStackNavigator<RootParamList>();
 

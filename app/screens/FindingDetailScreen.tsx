@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 
+import { FINDING_TERMS } from '@/lib/wording/glossary';
 import { DeviceListCard } from '@/src/components/mesh/DeviceListCard';
 import { FindingCard } from '@/src/components/mesh/FindingCard';
 import { EmptyState } from '@/src/components/ui/EmptyState';
 import { Screen } from '@/src/components/ui/Screen';
+import { TermButtons } from '@/src/components/ui/TermButtons';
 import { EvidenceCard } from '@/src/features/findings/EvidenceCard';
 import { FindingActions } from '@/src/features/findings/FindingActions';
 import type { ScreenProps } from '@/src/navigation/routes';
 import { useIsReadOnly, useReport } from '@/src/store/home-store';
-import { FINDING_TERMS } from '@/lib/wording/glossary';
-import { TermButtons } from '@/src/components/ui/TermButtons';
 
 export function FindingDetailScreen({ route }: ScreenProps<'FindingDetail'>): ReactNode {
   const report = useReport();

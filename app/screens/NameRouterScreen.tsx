@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
+import { compareSignalStrength } from '@/lib/analysis/topology/link-quality';
 import { groupLinksByTarget } from '@/lib/model/report-index';
 import { getDeviceNameWithRoom } from '@/lib/wording/device-names';
 import { formatList } from '@/lib/wording/format';
@@ -10,7 +11,6 @@ import { RouterLabelForm } from '@/src/features/router-naming/RouterLabelForm';
 import { UnplugTestCard } from '@/src/features/router-naming/UnplugTestCard';
 import { useDevice } from '@/src/hooks/use-device';
 import type { ScreenProps } from '@/src/navigation/routes';
-import { compareSignalStrength } from '@/lib/analysis/topology/link-quality';
 
 const NEAREST_DEVICE_COUNT = 2;
 

@@ -2,9 +2,9 @@ import { type ReactNode, useState } from 'react';
 
 import { formatTimeOfDay } from '@/lib/wording/calendar';
 import { NoScanState } from '@/src/components/mesh/NoScanState';
+import { PagedRows } from '@/src/components/ui/PagedRows';
 import { Screen } from '@/src/components/ui/Screen';
 import { colors } from '@/src/design-system/colors';
-import { PagedRows } from '@/src/features/history/PagedRows';
 import { SentenceCard } from '@/src/features/history/SentenceCard';
 import { useWatch } from '@/src/features/watch/use-watch';
 import { WatchStatusCard } from '@/src/features/watch/WatchStatusCard';

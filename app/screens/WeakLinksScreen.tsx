@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { listWeakLinks } from '@/lib/analysis/topology/weak-links';
+import { NO_LINKS_TEXT } from '@/lib/wording/links';
 import { NoScanState } from '@/src/components/mesh/NoScanState';
 import { EmptyState } from '@/src/components/ui/EmptyState';
 import { Screen } from '@/src/components/ui/Screen';
@@ -41,7 +42,7 @@ export function WeakLinksScreen(): ReactNode {
               icon="bar-chart"
               color={colors.unknownText}
               title="Links not measured"
-              message="No device shared its links in this scan. Home Assistant or a diagnostics file adds them."
+              message={NO_LINKS_TEXT}
             />
           )
         }

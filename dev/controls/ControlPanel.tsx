@@ -1,7 +1,6 @@
+import type { Services } from '@/lib/model/services';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
-
-import type { Services } from '@/lib/model/services';
 
 import { AssistantFields } from './AssistantFields';
 import { HomeFields } from './HomeFields';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 
+import { CheckboxField, SelectField } from './fields';
+import { homeControls } from './home-controls';
 import { FAULT_KINDS } from '../simulator/faults';
 import type { Scenario } from '../simulator/scenario';
 import { SEEDED_RECORD_SETS } from '../stand-ins/seeded-sources';
-import { CheckboxField, SelectField } from './fields';
-import { homeControls } from './home-controls';
 
 export function HomeFields(): ReactNode {
   const { phoneData, scenario } = useStore(homeControls);

@@ -1,7 +1,6 @@
+import { DAY_MS } from '@/lib/model/time';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
-
-import { DAY_MS } from '@/lib/model/time';
 
 import { CheckboxField, SelectField } from './fields';
 import { homeControls } from './home-controls';

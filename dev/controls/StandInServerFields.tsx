@@ -1,12 +1,11 @@
+import type { Services } from '@/lib/model/services';
+import { saveCredentials } from '@/src/store/home-assistant-config';
 import { type ReactNode, useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import type { Services } from '@/lib/model/services';
-import { saveCredentials } from '@/src/store/home-assistant-config';
-
-import { CONTROL_PATH, SERVER_MODES, TEST_TOKEN } from '../home-assistant/stand-in-config';
 import { SelectField } from './fields';
 import { homeControls } from './home-controls';
+import { CONTROL_PATH, SERVER_MODES, TEST_TOKEN } from '../home-assistant/stand-in-config';
 
 export function StandInServerFields({
   services,

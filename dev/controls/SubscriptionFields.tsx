@@ -1,13 +1,12 @@
-import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
-
 import type { Services } from '@/lib/model/services';
 import { ENTITLEMENTS } from '@/lib/model/settings';
 import { formatDateTime } from '@/lib/wording/format';
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
 
+import { CheckboxField, SelectField } from './fields';
 import { historyControls } from '../history/seed-history';
 import { subscriptionControls } from '../stand-ins/subscription';
-import { CheckboxField, SelectField } from './fields';
 
 const SEEDED_DAY_COUNT = 90;
 

@@ -1,8 +1,8 @@
+import { createControlStore } from './create-control-store';
 import type { ServerMode } from '../home-assistant/stand-in-config';
 import { DEFAULT_SCENARIO, type Scenario } from '../simulator/scenario';
 import { PHONE_AT_HOME, type SimulatedPhoneState } from '../stand-ins/phone/phone-state';
 import type { SeededRecordSet } from '../stand-ins/seeded-sources';
-import { createControlStore } from './create-control-store';
 
 export interface HomeControls extends Omit<SimulatedPhoneState, 'home'> {
   /** What the phone's sources read. `none` shows a real file or Home Assistant alone. Read at launch. */

@@ -1,6 +1,5 @@
-import { startOfDay } from 'date-fns/startOfDay';
-
 import { DAY_MS, HOUR_MS, type Timestamp } from '@/lib/model/time';
+import { startOfDay } from 'date-fns/startOfDay';
 
 import type { FaultKind } from '../simulator/faults';
 import { createRandom } from '../simulator/random';

@@ -2,11 +2,11 @@ import { ScanRunner } from '@/lib/scan/scan-runner';
 import type { HomeDocuments } from '@/lib/storage/home-repository';
 import { saveSnapshot } from '@/lib/storage/snapshot-repository';
 
+import type { PastScan } from './past-scans';
 import { buildScenarioHome, type Scenario } from '../simulator/scenario';
 import { SIMULATED_CERTIFICATIONS } from '../stand-ins/certifications';
 import { PHONE_AT_HOME } from '../stand-ins/phone/phone-state';
 import { createSimulatedPhone } from '../stand-ins/phone/simulated-phone';
-import type { PastScan } from './past-scans';
 
 /** Runs and saves `scans` through the app's own sources and runner, on a simulated iPhone. */
 export async function runPastScans(

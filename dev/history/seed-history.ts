@@ -4,10 +4,10 @@ import { deleteStoredData } from '@/lib/storage/delete-stored-data';
 import { DocumentStore } from '@/lib/storage/document-store';
 import { saveSettings } from '@/lib/storage/settings-repository';
 
-import { createControlStore } from '../controls/create-control-store';
-import { homeControls } from '../controls/home-controls';
 import { type PastScan, planPastScans } from './past-scans';
 import { runPastScans } from './run-past-scans';
+import { createControlStore } from '../controls/create-control-store';
+import { homeControls } from '../controls/home-controls';
 
 /** A request for history, which the next launch fulfils and clears. */
 interface HistoryControls {

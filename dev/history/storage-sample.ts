@@ -1,5 +1,5 @@
-import type { HomeOptions } from '../simulator/create-home';
 import type { PastScan } from './past-scans';
+import type { HomeOptions } from '../simulator/create-home';
 
 export const SAMPLE_HOME: HomeOptions = { seed: 3, deviceCount: 5 };
 

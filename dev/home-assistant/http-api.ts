@@ -4,10 +4,10 @@ import { setTimeout as waitForTimeout } from 'node:timers/promises';
 
 import { MAX_INPUT_BYTES } from '@/lib/sources/json/limits';
 
-import { MATTER_ENTRY_ID } from '../simulator/home-assistant-data';
-import { buildScenarioHome, type Scenario } from '../simulator/scenario';
 import { buildInstanceData, type ServerState } from './instance-data';
 import { CONTROL_PATH, type ServerMode, TEST_TOKEN } from './stand-in-config';
+import { MATTER_ENTRY_ID } from '../simulator/home-assistant-data';
+import { buildScenarioHome, type Scenario } from '../simulator/scenario';
 
 const DIAGNOSTICS_PATH = `/api/diagnostics/config_entry/${MATTER_ENTRY_ID}`;
 const SLOW_CHUNK_COUNT = 20;

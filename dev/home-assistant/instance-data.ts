@@ -1,13 +1,13 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
+import type { ServerMode } from './stand-in-config';
 import {
   buildDiagnosticsText,
   buildHomeAssistantReplies,
   type HomeAssistantReplies,
 } from '../simulator/home-assistant-data';
 import type { SimulatedHome } from '../simulator/types';
-import type { ServerMode } from './stand-in-config';
 
 export interface InstanceData {
   diagnosticsText: string;

@@ -1,6 +1,5 @@
-import type { WebSocket } from 'ws';
-
 import { HOUR_MS, SECOND_MS } from '@/lib/model/time';
+import type { WebSocket } from 'ws';
 
 import type { ServerState } from './instance-data';
 import { TEST_TOKEN } from './stand-in-config';

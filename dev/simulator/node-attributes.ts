@@ -1,6 +1,5 @@
-import { base64, hex } from '@scure/base';
-
 import type { AttributeTree } from '@/lib/sources/matter/attribute-values';
+import { base64, hex } from '@scure/base';
 
 import type { Product } from './catalog';
 import { buildThreadCluster } from './thread-attributes';

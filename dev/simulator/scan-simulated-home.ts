@@ -9,10 +9,10 @@ import { decodeDump } from '@/lib/sources/matter/decode-dump';
 import { createCheckpoint } from '@/lib/util/checkpoint';
 import { indexBy } from '@/lib/util/collections';
 
-import { SIMULATED_CERTIFICATIONS } from '../stand-ins/certifications';
 import { buildDiagnosticsDump, RESTARTS } from './home-assistant-data';
 import { listPairedDevices } from './node-attributes';
 import type { SimulatedDevice, SimulatedHome } from './types';
+import { SIMULATED_CERTIFICATIONS } from '../stand-ins/certifications';
 
 export const DEFAULT_SCAN_TIME = Date.UTC(2027, 0, 6, 12);
 

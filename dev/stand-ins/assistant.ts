@@ -4,9 +4,9 @@ import type { VoiceSummary } from '@/lib/model/voice-summary';
 import { raceWithAbort, waitForDelay } from '@/lib/util/cancellation';
 import { createAssistantServices } from '@/src/platform/assistant';
 
+import { createLyingReply, createTruthfulReply } from './canned-replies';
 import { assistantControls } from '../controls/assistant-controls';
 import { homeControls } from '../controls/home-controls';
-import { createLyingReply, createTruthfulReply } from './canned-replies';
 
 const CANNED_ENGINE: AssistantEngine = {
   getAvailability: () => Promise.resolve(assistantControls.getState().availability),

@@ -1,6 +1,5 @@
-import { createStore, del, delMany, get, keys, set } from 'idb-keyval';
-
 import type { KeyValueStore, SecretStore } from '@/lib/model/services';
+import { createStore, del, delMany, get, keys, set } from 'idb-keyval';
 
 import { homeControls } from '../controls/home-controls';
 

@@ -1,3 +1,6 @@
+import type { CertificationList } from '@/lib/model/certification';
+import { buildCertificationList } from '@/scripts/certification-list/build-list';
+
 import {
   BATTERY_PRODUCTS,
   BRIDGE_PRODUCT,
@@ -5,8 +8,6 @@ import {
   MAINS_PRODUCTS,
   WIFI_PRODUCTS,
 } from '@/dev/simulator/catalog';
-import type { CertificationList } from '@/lib/model/certification';
-import { buildCertificationList } from '@/scripts/certification-list/build-list';
 
 const CERTIFIED_PRODUCTS = [
   ...MAINS_PRODUCTS,

@@ -1,11 +1,8 @@
-import { hex } from '@scure/base';
-
 import type { Services } from '@/lib/model/services';
 import { memoizeByReference } from '@/lib/util/collections';
 import { version } from '@/package.json';
+import { hex } from '@scure/base';
 
-import { homeControls } from '../controls/home-controls';
-import { buildScenarioHome } from '../simulator/scenario';
 import { createAssistantStandIns } from './assistant';
 import { browserFiles, browserSystem } from './browser-files';
 import { browserKeyValueStore, browserSecretStore } from './browser-storage';
@@ -13,6 +10,8 @@ import { SIMULATED_CERTIFICATIONS } from './certifications';
 import { createSimulatedPhone } from './phone/simulated-phone';
 import { createSeededSources } from './seeded-sources';
 import { createSubscriptionStandIns } from './subscription';
+import { homeControls } from '../controls/home-controls';
+import { buildScenarioHome } from '../simulator/scenario';
 
 const getScenarioHome = memoizeByReference(buildScenarioHome);
 

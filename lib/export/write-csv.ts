@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
-import type { Device } from '@/lib/model/device';
 import { findFartherEnd } from '@/lib/analysis/topology/weak-links';
+import type { Device } from '@/lib/model/device';
 import { indexRoutes, indexScores } from '@/lib/model/report-index';
 import type { ScanReport } from '@/lib/model/scan';
 import type { Link } from '@/lib/model/topology';

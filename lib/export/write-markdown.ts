@@ -6,6 +6,9 @@ import { indexScores } from '@/lib/model/report-index';
 import type { ScanReport } from '@/lib/model/scan';
 import { getDeviceName, getDeviceNameWithRoom } from '@/lib/wording/device-names';
 import { describeReachability, describeRole } from '@/lib/wording/devices';
+import { describeEvidence } from '@/lib/wording/finding-evidence';
+import { describeFinding } from '@/lib/wording/findings';
+import { joinDetails, NOT_MEASURED } from '@/lib/wording/format';
 import {
   describeFindingDevices,
   describeScanFigures,
@@ -14,9 +17,6 @@ import {
   formatProductName,
   listReportNotes,
 } from '@/lib/wording/forum-report';
-import { describeEvidence } from '@/lib/wording/finding-evidence';
-import { describeFinding } from '@/lib/wording/findings';
-import { joinDetails, NOT_MEASURED } from '@/lib/wording/format';
 import { SEVERITY_LABELS, SUB_GRADE_LABELS } from '@/lib/wording/labels';
 import {
   describeLinkMetrics,

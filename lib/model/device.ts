@@ -80,3 +80,10 @@ export function isRouteRoot(device: Device): boolean {
 export function listIdentifiedDevices(devices: readonly Device[]): Device[] {
   return devices.filter((device) => !device.unidentified);
 }
+
+export function isFabricTableFull(
+  slots: FabricSlots | null,
+): slots is FabricSlots & { usedCount: number; supportedCount: number } {
+  if (!slots?.usedCount || !slots.supportedCount) return false;
+  return slots.usedCount >= slots.supportedCount;
+}

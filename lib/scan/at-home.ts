@@ -1,5 +1,5 @@
-import { listMatchKeys } from '@/lib/analysis/matching/match-keys';
 import type { HomeState } from '@/lib/analysis/home-state';
+import { listMatchKeys } from '@/lib/analysis/matching/match-keys';
 import type { SourceOutcome } from '@/lib/model/source';
 
 /** Whether a source reported a border router or Matter node that the stored home knows. */

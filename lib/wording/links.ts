@@ -1,10 +1,10 @@
 import { hasDoubtfulRssi, type SignalLevel } from '@/lib/analysis/topology/link-quality';
+import { buildProtocolPath, type HopMedium } from '@/lib/analysis/topology/protocol-path';
 import {
   listCurrentDependentIds,
   type WeakLink,
   type WeakLinkGroup,
 } from '@/lib/analysis/topology/weak-links';
-import { buildProtocolPath, type HopMedium } from '@/lib/analysis/topology/protocol-path';
 import { indexDevices } from '@/lib/model/report-index';
 import type { ScanReport } from '@/lib/model/scan';
 import type { LinkMetrics } from '@/lib/model/thread';
@@ -12,6 +12,11 @@ import type { LinkMetrics } from '@/lib/model/thread';
 import { formatDeviceNames, getDeviceName } from './device-names';
 import { describeReachability } from './devices';
 import { formatPercent, formatRssi, joinDetails, NOT_MEASURED } from './format';
+
+export const NO_LINKS_TEXT =
+  'No device shared its links in this scan. Home Assistant or a diagnostics file adds them.';
+
+export const CACHED_READINGS_TEXT = 'These readings are cached or from a file, and may be old.';
 
 export const SIGNAL_LABELS: Record<SignalLevel, string> = {
   strong: 'Strong',

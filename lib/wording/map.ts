@@ -1,9 +1,9 @@
 import { hasWeakLqi, hasWeakSignal, isLosingMessages } from '@/lib/analysis/topology/link-quality';
 import { buildProtocolPath } from '@/lib/analysis/topology/protocol-path';
 import type { GroupKey } from '@/lib/map/build-islands';
-import { isFabricTableFull } from '@/lib/map/fabric-slots';
 import type { EdgeUsage, MapEdge, MapIsland, MapNode, NodeStatus } from '@/lib/map/graph';
 import type { OutlineEntry } from '@/lib/map/outline/outline';
+import { isFabricTableFull } from '@/lib/model/device';
 import type { Device, FabricSlots } from '@/lib/model/device';
 import { GRADES } from '@/lib/model/grade';
 import { findLink, indexRoutes } from '@/lib/model/report-index';
@@ -14,7 +14,7 @@ import { listUnique } from '@/lib/util/collections';
 import { describeFabricSlots, describeRole } from './devices';
 import { formatCount, formatDateTime, formatList, joinDetails, NOT_MEASURED } from './format';
 import { getEcosystemName, ROLE_LABELS, SEVERITY_LABELS } from './labels';
-import { describeRssi, HOP_MEDIUM_LABELS, SIGNAL_LABELS } from './links';
+import { describeRssi, HOP_MEDIUM_LABELS, SIGNAL_LABELS, NO_LINKS_TEXT } from './links';
 import { getNetworkName } from './mesh';
 
 export const GROUP_TITLES: Record<GroupKey, string> = {
@@ -31,9 +31,6 @@ export const LEVEL_TITLES = {
 };
 
 export const UNREAD_FABRICS_TITLE = 'Fabrics not read';
-
-export const NO_LINKS_TEXT =
-  'No device shared its links in this scan. Home Assistant or a diagnostics file adds them.';
 
 export const STATUS_LABELS: Record<NodeStatus, string> = {
   A: 'Grade A',

@@ -2,9 +2,9 @@ import { createExportFile } from '@/lib/export/create-export-file';
 import { StorageError } from '@/lib/storage/storage-error';
 import { describeError } from '@/lib/wording/errors';
 
-import { nodeCrypto } from '../node-services/crypto';
 import { parseArguments } from './parse-arguments';
 import { runAnalysis } from './run-analysis';
+import { nodeCrypto } from '../node-services/crypto';
 
 async function main(): Promise<void> {
   const options = parseArguments(process.argv.slice(2), process.env);

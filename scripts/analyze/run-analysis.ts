@@ -9,13 +9,13 @@ import { LocalOnlyGate } from '@/lib/sources/home-assistant/local-only-gate';
 import { DocumentStore } from '@/lib/storage/document-store';
 import { describeSourceIssues } from '@/lib/wording/sources';
 
+import type { AnalyzeOptions } from './parse-arguments';
 import { readLedgerFile } from '../certification-list/read-ledger-file';
 import { nodeCrypto } from '../node-services/crypto';
 import { createDirectoryStore, lockDirectory } from '../node-services/directory-store';
 import { openLocalFile } from '../node-services/files';
 import { createMemoryStore } from '../node-services/memory-store';
 import { nodeNetwork } from '../node-services/network';
-import type { AnalyzeOptions } from './parse-arguments';
 
 async function runScan(
   runner: ScanRunner,

@@ -6,7 +6,8 @@ import { DAY_MS } from '@/lib/model/time';
 
 import { createScenarioControls, DEAD_ROUTER } from './support/default-home';
 import { expect, test } from './support/fixtures';
-import { listSeriousViolations, returnToForeground } from './support/history';
+import { returnToForeground } from './support/history';
+import { listSeriousViolations } from './support/layout-checks';
 
 const BADGE = 'Uses your home data';
 

@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
-import { createPastScan, listOfflineNames, listSeriousViolations } from './support/history';
+import { createPastScan, listOfflineNames } from './support/history';
+import { listSeriousViolations } from './support/layout-checks';
 
 const [OLD_DEVICE_NAME] = listOfflineNames('device_offline');
 const OLD_CHANGE_TEXT = `${OLD_DEVICE_NAME} went offline`;

@@ -4,7 +4,8 @@ import type { FaultKind } from '@/dev/simulator/faults';
 import type { Reminder } from '@/lib/model/services';
 
 import { expect, test } from './support/fixtures';
-import { listOfflineNames, listSeriousViolations } from './support/history';
+import { listOfflineNames } from './support/history';
+import { listSeriousViolations } from './support/layout-checks';
 
 test.use({ timezoneId: 'Europe/Berlin' });
 

@@ -1,10 +1,9 @@
-import AxeBuilder from '@axe-core/playwright';
-
 import { buildScenarioHome, DEFAULT_SCENARIO } from '@/dev/simulator/scenario';
 
 import { findLeaks, listPrivateValues } from '../export/private-values';
 import { chooseOption, openExport, shareExport } from './support/export-screen';
 import { expect, test } from './support/fixtures';
+import { listSeriousViolations } from './support/layout-checks';
 
 const home = buildScenarioHome(DEFAULT_SCENARIO);
 const router = home.devices.find(
@@ -117,8 +116,5 @@ test('has no serious accessibility violation', async ({ app, page }) => {
   await openExport(app);
   await chooseOption(app, 'CSV');
 
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual(
-    [],
-  );
+  expect(await listSeriousViolations(page)).toEqual([]);
 });

@@ -1,7 +1,8 @@
 import type { AppDriver } from '@/dev/browser/app-driver';
 
 import { expect, test } from './support/fixtures';
-import { createPastScan, listOfflineNames, listSeriousViolations } from './support/history';
+import { createPastScan, listOfflineNames } from './support/history';
+import { listSeriousViolations } from './support/layout-checks';
 
 // A zone without clock changes, so that scans 24 hours apart fall on successive days.
 test.use({ timezoneId: 'UTC' });

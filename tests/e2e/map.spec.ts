@@ -1,10 +1,9 @@
-import AxeBuilder from '@axe-core/playwright';
-
 import { getLayoutKey } from '@/lib/map/layout/layout-cache';
 
 import { DEAD_ROUTER, LAMP, LEADER } from './support/default-home';
 import { chooseOption } from './support/export-screen';
 import { expect, test } from './support/fixtures';
+import { listSeriousViolations } from './support/layout-checks';
 import {
   captureStillMap,
   dragMap,
@@ -171,9 +170,6 @@ test('no view has a serious accessibility violation', async ({ app, page }) => {
   for (const view of ['2D', '3D', 'Tree', 'Fabrics']) {
     await chooseOption(app, view);
     await expect(page.locator('canvas').first()).toBeVisible();
-    const { violations } = await new AxeBuilder({ page }).analyze();
-    expect(
-      violations.filter(({ impact }) => impact === 'serious' || impact === 'critical'),
-    ).toEqual([]);
+    expect(await listSeriousViolations(page)).toEqual([]);
   }
 });

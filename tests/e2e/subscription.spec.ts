@@ -1,7 +1,8 @@
 import type { AppDriver } from '@/dev/browser/app-driver';
 
 import { expect, test } from './support/fixtures';
-import { createPastScan, listSeriousViolations, returnToForeground } from './support/history';
+import { createPastScan, returnToForeground } from './support/history';
+import { listSeriousViolations } from './support/layout-checks';
 
 async function openSettings(app: AppDriver, subscription = {}) {
   await app.launch({ history: { scans: [createPastScan(0)] }, subscription });

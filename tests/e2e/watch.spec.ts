@@ -3,7 +3,8 @@ import { MINUTE_MS } from '@/lib/model/time';
 
 import { createScenarioControls } from './support/default-home';
 import { expect, test } from './support/fixtures';
-import { listSeriousViolations, setAppState } from './support/history';
+import { setAppState } from './support/history';
+import { listSeriousViolations } from './support/layout-checks';
 
 async function runNextRound(app: AppDriver, homeControls: object) {
   await app.setControls('home', homeControls);

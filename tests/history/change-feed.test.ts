@@ -6,8 +6,8 @@ import { maintainHistory } from '@/lib/history/maintain-history';
 import { DAY_MS } from '@/lib/model/time';
 import type { HomeDocuments } from '@/lib/storage/home-repository';
 
-import { openDocuments } from '../storage/storage-fixtures';
 import { createDrop, saveScanAt } from './history-fixtures';
+import { openDocuments } from '../storage/storage-fixtures';
 
 const NOW = Date.parse('2027-06-16T12:00Z');
 

@@ -7,7 +7,6 @@ import type { Digest } from '@/lib/model/digest';
 import type { HomeDocuments } from '@/lib/storage/home-repository';
 import { formatDigestText } from '@/lib/wording/digest';
 
-import { openDocuments } from '../storage/storage-fixtures';
 import {
   createDrop,
   createGradeChange,
@@ -15,6 +14,7 @@ import {
   NAMES,
   saveScanAt,
 } from './history-fixtures';
+import { openDocuments } from '../storage/storage-fixtures';
 
 const WEEK_START = '2027-01-04';
 

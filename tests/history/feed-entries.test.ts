@@ -10,8 +10,8 @@ import { buildChangeRow } from '@/lib/storage/change-log';
 import { getDeviceName } from '@/lib/wording/device-names';
 import { describeFeedEntry } from '@/lib/wording/feed-entries';
 
-import { openDocuments } from '../storage/storage-fixtures';
 import { createDrop, createGradeChange, createRecovery, NAMES } from './history-fixtures';
+import { openDocuments } from '../storage/storage-fixtures';
 
 /** The scans are 6 hours apart. */
 function buildEntries(changesByScan: Change[][]) {

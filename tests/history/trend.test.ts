@@ -3,8 +3,8 @@ import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 import { loadTrend, summarizeTrend } from '@/lib/history/trend';
 import type { HomeDocuments } from '@/lib/storage/home-repository';
 
-import { openDocuments } from '../storage/storage-fixtures';
 import { saveScanAt } from './history-fixtures';
+import { openDocuments } from '../storage/storage-fixtures';
 
 let documents: HomeDocuments;
 beforeEach(() => {

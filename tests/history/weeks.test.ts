@@ -4,8 +4,8 @@ import { buildDigest } from '@/lib/history/build-digest';
 import { archiveEndedWeeks } from '@/lib/history/digest-archive';
 import { getWeekRange, getWeekStart, listReminderTimes } from '@/lib/history/weeks';
 
-import { openDocuments } from '../storage/storage-fixtures';
 import { saveScanAt } from './history-fixtures';
+import { openDocuments } from '../storage/storage-fixtures';
 
 afterEach(() => vi.unstubAllEnvs());
 

@@ -4,9 +4,9 @@ import { describe, expect, it } from 'vitest';
 
 import { buildTreeOutline } from '@/lib/map/outline/tree-outline';
 
+import { areCirclesOverlapping, buildMap, findPairs } from './map-fixtures';
 import { importContents } from '../support/runner';
 import { listRealDumpPaths, SHARED_DIR } from '../support/shared-data';
-import { areCirclesOverlapping, buildMap, findPairs } from './map-fixtures';
 
 /** The scan of all dumps together, then that of each alone. */
 async function scanRealDumps() {

@@ -1,5 +1,5 @@
-import { PHONE_AT_HOME } from '@/dev/stand-ins/phone/phone-state';
 import { createSimulatedHome } from '@/dev/simulator/create-home';
+import { PHONE_AT_HOME } from '@/dev/stand-ins/phone/phone-state';
 import { createSimulatedHomeBridge } from '@/dev/stand-ins/phone/simulated-home-bridge';
 import { DEFAULT_READ_TIMINGS } from '@/lib/sources/phone/read-limits';
 

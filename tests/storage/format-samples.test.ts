@@ -7,12 +7,12 @@ import { getSamplePath, SAMPLE_END, SAMPLE_HOME, SAMPLE_SCANS } from '@/dev/hist
 import { loadChangeFeed } from '@/lib/history/change-feed';
 import { compareReports } from '@/lib/history/compare-reports';
 import { loadDigests } from '@/lib/history/digest-archive';
-import { ALL_TIME } from '@/lib/util/time-range';
 import { loadHomeState } from '@/lib/storage/home-repository';
 import { loadLoggedScans } from '@/lib/storage/scan-log';
 import { loadSettings } from '@/lib/storage/settings-repository';
 import { listSnapshots, loadSnapshotReport } from '@/lib/storage/snapshot-repository';
 import { STORAGE_FORMAT_VERSION } from '@/lib/storage/versioned-value';
+import { ALL_TIME } from '@/lib/util/time-range';
 import { createMemoryStore } from '@/scripts/node-services/memory-store';
 
 import { openDocuments, type StoredItems } from './storage-fixtures';

@@ -3,8 +3,8 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import { saveLongHistory } from '@/dev/history/long-history';
 import { countLaunchBytes, countStoredBytes } from '@/dev/history/measure-storage';
 import { archiveEndedWeeks } from '@/lib/history/digest-archive';
-import { ALL_TIME } from '@/lib/util/time-range';
 import { loadLoggedScans } from '@/lib/storage/scan-log';
+import { ALL_TIME } from '@/lib/util/time-range';
 
 import { openDocuments, type StoredItems } from './storage-fixtures';
 

@@ -1,8 +1,8 @@
+import { type RawService, SERVICE_TYPE } from '@/lib/sources/mdns/discovery-bridge';
 import { hex } from '@scure/base';
 
 import { listMatterNodes } from '@/dev/simulator/node-attributes';
 import type { SimulatedDevice, SimulatedHome, SimulatedNetwork } from '@/dev/simulator/types';
-import { type RawService, SERVICE_TYPE } from '@/lib/sources/mdns/discovery-bridge';
 
 import { encodeTxtRecord } from './encode-txt-record';
 

@@ -1,5 +1,3 @@
-import { listPairedDevices, type PairedDevice } from '@/dev/simulator/node-attributes';
-import type { SimulatedHome } from '@/dev/simulator/types';
 import { decodeCategory } from '@/lib/sources/matter/decode-endpoints';
 import type { RawAccessory, RawHomeService } from '@/lib/sources/phone/home-bridge';
 import {
@@ -7,6 +5,9 @@ import {
   SERVICE_ID,
   SERVICE_IDS_BY_CATEGORY,
 } from '@/lib/sources/phone/homekit-types';
+
+import { listPairedDevices, type PairedDevice } from '@/dev/simulator/node-attributes';
+import type { SimulatedHome } from '@/dev/simulator/types';
 
 function getAccessoryId(device: PairedDevice): string {
   return `accessory-${device.appleNodeId}-${device.endpoint ?? 0}`;

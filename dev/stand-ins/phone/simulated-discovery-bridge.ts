@@ -1,6 +1,7 @@
-import { createSimulatedHome } from '@/dev/simulator/create-home';
 import type { AppInfo } from '@/lib/model/services';
 import { type DiscoveryBridge, POLICY_DENIED_CODE } from '@/lib/sources/mdns/discovery-bridge';
+
+import { createSimulatedHome } from '@/dev/simulator/create-home';
 
 import { listAnnouncedServices } from './announced-services';
 import { type SimulatedPhoneState, simulateLatency } from './phone-state';

@@ -1,11 +1,12 @@
-import { createSimulatedHome } from '@/dev/simulator/create-home';
-import { buildNodeAttributes, listMatterNodes } from '@/dev/simulator/node-attributes';
-import type { SimulatedHome } from '@/dev/simulator/types';
 import type { HomeSummary } from '@/lib/model/services';
 import { CLUSTER } from '@/lib/sources/matter/attribute-ids';
 import { type AttributeTree, readUint64Hex } from '@/lib/sources/matter/attribute-values';
 import type { AttributeRequest, HomeBridge, NativeError } from '@/lib/sources/phone/home-bridge';
 import { MATTER_TIMEOUT_ERROR } from '@/lib/sources/phone/read-outcome';
+
+import { createSimulatedHome } from '@/dev/simulator/create-home';
+import { buildNodeAttributes, listMatterNodes } from '@/dev/simulator/node-attributes';
+import type { SimulatedHome } from '@/dev/simulator/types';
 
 import { buildAttributeReply } from './attribute-reply';
 import { listSimulatedAccessories } from './listed-accessories';

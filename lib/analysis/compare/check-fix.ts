@@ -6,8 +6,8 @@ import type { FindingEvidence } from '@/lib/model/finding-evidence';
 import { groupRecordsByDevice, indexDevices } from '@/lib/model/report-index';
 import type { ScanReport } from '@/lib/model/scan';
 
-import { listConcernedIds } from '../findings/dismissals';
 import { compareScans } from './compare-scans';
+import { listConcernedIds } from '../findings/dismissals';
 
 export type FixVerdict = 'fixed' | 'better' | 'same' | 'worse' | 'not_refreshed';
 

@@ -1,9 +1,9 @@
 import type { Change } from '@/lib/model/change';
+import type { Device } from '@/lib/model/device';
 import { getGradeRank, type Grade } from '@/lib/model/grade';
 import { indexDevices, indexRoutes, indexScores } from '@/lib/model/report-index';
 import type { ScanReport } from '@/lib/model/scan';
 import type { Route } from '@/lib/model/topology';
-import type { Device } from '@/lib/model/device';
 
 export type ComparableScan = Pick<ScanReport, 'scan' | 'devices' | 'deviceScores'>;
 

@@ -1,7 +1,7 @@
 import { isWifiOrEthernet } from '@/lib/model/record';
 import { isInAnyRange, type TimeRange, type Timestamp } from '@/lib/model/time';
-import { memoizeByReference } from '@/lib/util/collections';
 import { splitIntoBursts } from '@/lib/util/bursts';
+import { memoizeByReference } from '@/lib/util/collections';
 
 import { THRESHOLDS } from '../thresholds';
 import type { FindingContext } from './finding-context';

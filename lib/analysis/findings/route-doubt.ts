@@ -3,9 +3,9 @@ import { groupLinksByReporter, indexRoutes } from '@/lib/model/report-index';
 import { indexBy, memoizeByReference } from '@/lib/util/collections';
 
 import { THRESHOLDS } from '../thresholds';
+import type { FindingContext } from './finding-context';
 import { findCheapestPaths } from '../topology/find-routes';
 import type { RouterVertex } from '../topology/router-graph';
-import type { FindingContext } from './finding-context';
 
 const indexVertices = memoizeByReference((graph: readonly RouterVertex[]) =>
   indexBy(graph, (vertex) => vertex.device.id),

@@ -1,12 +1,12 @@
-import { groupLinksByReporter } from '@/lib/model/report-index';
 import type { SourceRecord } from '@/lib/model/match';
+import { groupLinksByReporter } from '@/lib/model/report-index';
 import type { NeighborRow } from '@/lib/model/thread';
 import type { Link } from '@/lib/model/topology';
 import { indexBy } from '@/lib/util/collections';
 
-import type { DeviceProfile } from '../devices/device-profile';
 import { type AddressEntry, AddressIndex } from './address-index';
 import { isWeakLink } from './link-quality';
+import type { DeviceProfile } from '../devices/device-profile';
 
 /** A device's neighbour table. `links[i]` is made from `rows[i]`. */
 export interface LinkedTable {

@@ -6,7 +6,6 @@ import type { RouteCertainty, ScanReport } from '@/lib/model/scan';
 import type { Timestamp } from '@/lib/model/time';
 import type { Link, Route, ThreadNetwork } from '@/lib/model/topology';
 
-import type { DeviceProfile } from '../devices/device-profile';
 import { type AddressEntry, buildAddressEntries } from './address-index';
 import { assignNetworks } from './assign-networks';
 import { buildLinks, type PreviousLinks } from './build-links';
@@ -16,6 +15,7 @@ import { findRoutes } from './find-routes';
 import { inferFromTables } from './infer-from-tables';
 import { markPossibleBorderRouters } from './possible-border-routers';
 import { buildRouterGraph, type RouterVertex } from './router-graph';
+import type { DeviceProfile } from '../devices/device-profile';
 
 /** The inputs of a scan's links, from which the next scan tells which links still hold. */
 export interface LinkMemory {

@@ -4,8 +4,8 @@ import { getRouterRloc16, type NeighborRow } from '@/lib/model/thread';
 import type { Timestamp } from '@/lib/model/time';
 import { UNKNOWN_NETWORK_ID } from '@/lib/model/topology';
 
-import { createBlankDevice } from '../devices/build-device';
 import type { LinkedTable } from './build-links';
+import { createBlankDevice } from '../devices/build-device';
 
 function createUnidentifiedNode(
   id: string,

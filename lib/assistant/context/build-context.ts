@@ -3,10 +3,10 @@ import type { ScanReport } from '@/lib/model/scan';
 import { listUnique } from '@/lib/util/collections';
 import { REFUSAL_TEXT } from '@/lib/wording/assistant';
 
-import { MAX_QUESTION_LENGTH, type Query } from '../question/interpret-question';
 import { fitSections, type FittedSection, isCut, listSectionLines } from './fit-sections';
 import { type QuotedReport, quoteReport, quoteText, unquoteSentence } from './quoted-report';
 import { selectSections } from './select-sections';
+import { MAX_QUESTION_LENGTH, type Query } from '../question/interpret-question';
 
 /** For the instructions and the prompt together. Apple's model has 4,096 tokens, its reply included. */
 export const MAX_CONTEXT_LENGTH = 6000;

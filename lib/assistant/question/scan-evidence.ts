@@ -1,7 +1,7 @@
-import { splitTerms, type Term } from '../language/terms';
-import { isBreak } from '../language/words';
 import { reportsFault } from './off-topic-requests';
 import { formatTaggedText } from './patterns';
+import { splitTerms, type Term } from '../language/terms';
+import { isBreak } from '../language/words';
 
 /** Evidence that the subject is the user's mesh: bare, after "which" or "any", after "my" or "the". */
 const SUBJECT_WEIGHTS: Partial<Record<Term['type'], Record<Definiteness, number>>> = {

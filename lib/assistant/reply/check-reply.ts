@@ -2,15 +2,15 @@ import type { AssistantReply } from '@/lib/model/assistant';
 import type { ScanReport } from '@/lib/model/scan';
 import { listUnique } from '@/lib/util/collections';
 
+import { hasFalseAllClear, hasFalseDeviceClaim } from './claims';
+import { hasUnknownFigure } from './figure-sources';
+import { type ContextNames, hasInventedName, hasInventedNoun, resolveMentions } from './names';
 import type { AssistantContext } from '../context/build-context';
 import { unquoteSentence } from '../context/quoted-report';
 import { buildDeviceIndex } from '../language/device-index';
 import { parseTerms } from '../language/parse-terms';
 import { listNamedIds, splitTerms } from '../language/terms';
 import { SENTENCE_BREAK, splitWords } from '../language/words';
-import { hasFalseAllClear, hasFalseDeviceClaim } from './claims';
-import { hasUnknownFigure } from './figure-sources';
-import { type ContextNames, hasInventedName, hasInventedNoun, resolveMentions } from './names';
 
 const MAX_REPLY_LENGTH = 1500;
 const TAG = / ?[[(](d\d+)[\])]/g;

@@ -1,10 +1,10 @@
+import { isFabricTableFull } from '@/lib/model/device';
 import type { ScanReport } from '@/lib/model/scan';
 import { joinDetails } from '@/lib/wording/format';
 import { getEcosystemName } from '@/lib/wording/labels';
 import { describeNodeCount, describeSlotUsage, UNREAD_FABRICS_TITLE } from '@/lib/wording/map';
 
 import { buildMapGraph } from '../build-graph';
-import { isFabricTableFull } from '../fabric-slots';
 import type { MapNode } from '../graph';
 import type { OutlineEntry } from './outline';
 

@@ -12,11 +12,11 @@ import { radius } from '@/src/design-system/radius';
 import { spacing } from '@/src/design-system/spacing';
 import { useAppNavigation } from '@/src/navigation/routes';
 
+import { getReachabilityColor } from './device-appearance';
+import { GradeBadge } from './GradeBadge';
 import { AppText } from '../ui/AppText';
 import { Dot } from '../ui/Pill';
 import { Touchable } from '../ui/Touchable';
-import { getReachabilityColor } from './device-appearance';
-import { GradeBadge } from './GradeBadge';
 
 interface DeviceRowProps {
   report: ScanReport;

@@ -10,12 +10,12 @@ import { layout } from '@/src/design-system/layout';
 import { radius } from '@/src/design-system/radius';
 import { useAppNavigation } from '@/src/navigation/routes';
 
+import { getDeviceIcon, getReachabilityColor } from './device-appearance';
+import { SignalReadout } from './SignalReadout';
 import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
 import { ListRow, type ListRowProps } from '../ui/ListRow';
 import { Orb } from '../ui/Orb';
-import { getDeviceIcon, getReachabilityColor } from './device-appearance';
-import { SignalReadout } from './SignalReadout';
 
 const ORB_SIZE = 40;
 

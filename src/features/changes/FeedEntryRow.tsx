@@ -5,10 +5,10 @@ import type { ScanReport } from '@/lib/model/scan';
 import { describeFeedEntry } from '@/lib/wording/feed-entries';
 import { joinDetails } from '@/lib/wording/format';
 
-import { SentenceRow } from '../history/SentenceRow';
-import { useDeviceLink } from '../history/use-device-link';
 import { getEntryAppearance } from './change-appearance';
 import { FeedEntrySheet } from './FeedEntrySheet';
+import { SentenceRow } from '../history/SentenceRow';
+import { useDeviceLink } from '../history/use-device-link';
 
 interface FeedEntryRowProps {
   report: ScanReport;

@@ -5,12 +5,12 @@ import type { ScanReport } from '@/lib/model/scan';
 import { describeChange } from '@/lib/wording/changes';
 import { describeFeedEntry } from '@/lib/wording/feed-entries';
 import { formatDateTime } from '@/lib/wording/format';
+import { PagedRows } from '@/src/components/ui/PagedRows';
 import { Sheet } from '@/src/components/ui/Sheet';
 
-import { PagedRows } from '../history/PagedRows';
+import { CHANGE_APPEARANCE } from './change-appearance';
 import { SentenceRow } from '../history/SentenceRow';
 import { useDeviceLink } from '../history/use-device-link';
-import { CHANGE_APPEARANCE } from './change-appearance';
 
 interface FeedEntrySheetProps {
   report: ScanReport;

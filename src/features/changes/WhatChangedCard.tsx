@@ -9,10 +9,10 @@ import { Card } from '@/src/components/ui/Card';
 import { useAppNavigation } from '@/src/navigation/routes';
 import { useIsReadOnly } from '@/src/store/home-store';
 
-import { QueryResult } from '../history/QueryResult';
 import { HiddenChangesPrompt } from './HiddenChangesPrompt';
 import { LatestEntries } from './LatestEntries';
 import { useChangeFeed } from './use-change-feed';
+import { QueryResult } from '../history/QueryResult';
 
 const MAX_ENTRY_COUNT = 4;
 

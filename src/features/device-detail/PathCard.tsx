@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { buildProtocolPath } from '@/lib/analysis/topology/protocol-path';
 import { indexRoutes } from '@/lib/model/report-index';
+import { CACHED_READINGS_TEXT } from '@/lib/wording/links';
 import { ProtocolPath } from '@/src/components/mesh/ProtocolPath';
 import { Card } from '@/src/components/ui/Card';
 import { InlineMessage } from '@/src/components/ui/InlineMessage';
@@ -16,9 +17,7 @@ export function PathCard({ report, device }: DeviceInReport): ReactNode {
       {route?.estimated && (
         <InlineMessage text="Estimated: the path ends at an unknown router that may be your border router." />
       )}
-      {device.cached && (
-        <InlineMessage text="These readings are cached or from a file, and may be old." />
-      )}
+      {device.cached && <InlineMessage text={CACHED_READINGS_TEXT} />}
       {route && (
         <TermButtons
           terms={[

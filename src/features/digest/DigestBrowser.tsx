@@ -6,10 +6,10 @@ import { hasEnoughScans } from '@/lib/model/digest';
 import type { ScanReport } from '@/lib/model/scan';
 import { useHomeStore } from '@/src/store/home-store';
 
-import { QueryResult } from '../history/QueryResult';
-import { useHistoryQuery } from '../history/use-history-query';
 import { DigestCards } from './DigestCards';
 import { WeekPicker } from './WeekPicker';
+import { QueryResult } from '../history/QueryResult';
+import { useHistoryQuery } from '../history/use-history-query';
 
 interface DigestBrowserProps {
   report: ScanReport;

@@ -8,14 +8,13 @@ import { AppText } from '@/src/components/ui/AppText';
 import { Icon } from '@/src/components/ui/Icon';
 import { IconButton } from '@/src/components/ui/IconButton';
 import { ListRow } from '@/src/components/ui/ListRow';
+import { PagedRows } from '@/src/components/ui/PagedRows';
 import { Sheet } from '@/src/components/ui/Sheet';
 import { Touchable } from '@/src/components/ui/Touchable';
 import { colors } from '@/src/design-system/colors';
 import { layout } from '@/src/design-system/layout';
 import { spacing } from '@/src/design-system/spacing';
 import { useNow } from '@/src/hooks/use-now';
-
-import { PagedRows } from '../history/PagedRows';
 
 interface WeekPickerProps {
   /** Newest first. */

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { Card } from '@/src/components/ui/Card';
 import { useCanUseFeature } from '@/src/hooks/use-feature';
 
-import { UpgradeRow } from '../subscription/UpgradeRow';
 import { ScoreTrend } from './ScoreTrend';
+import { UpgradeRow } from '../subscription/UpgradeRow';
 
 export function DeviceTrendCard({ deviceId }: { deviceId: string }): ReactNode {
   const canSeeTrends = useCanUseFeature('trends');

@@ -12,8 +12,8 @@ import { EmptyState } from '@/src/components/ui/EmptyState';
 import { InlineMessage } from '@/src/components/ui/InlineMessage';
 import { colors } from '@/src/design-system/colors';
 
-import { CHANGE_APPEARANCE, WORSE_APPEARANCE } from '../changes/change-appearance';
 import { SentenceCard } from './SentenceCard';
+import { CHANGE_APPEARANCE, WORSE_APPEARANCE } from '../changes/change-appearance';
 
 export function DifferenceCards({
   before,

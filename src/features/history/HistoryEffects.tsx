@@ -3,10 +3,10 @@ import { useEffect } from 'react';
 import { useHomeStore } from '@/src/store/home-store';
 import { useServices } from '@/src/store/services-context';
 
-import { useDigestReminder } from '../digest/use-digest-reminder';
-import { useSubscriptionStore } from '../subscription/subscription-store';
 import { runOpeningTasks } from './run-opening-tasks';
 import { useIsForeground } from './use-is-foreground';
+import { useDigestReminder } from '../digest/use-digest-reminder';
+import { useSubscriptionStore } from '../subscription/subscription-store';
 
 /** What the app does on its own at launch, on each return to the foreground and on each transaction. */
 export function HistoryEffects(): null {

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import type { DeviceSentence } from '@/lib/wording/comparison';
 import { AppText } from '@/src/components/ui/AppText';
 import { Card } from '@/src/components/ui/Card';
+import { PagedRows } from '@/src/components/ui/PagedRows';
 import { colors } from '@/src/design-system/colors';
 import { layout } from '@/src/design-system/layout';
 import { spacing } from '@/src/design-system/spacing';
 
-import { PagedRows } from './PagedRows';
 import { type SentenceAppearance, SentenceIcon, SentenceRow } from './SentenceRow';
 import { useDeviceLink } from './use-device-link';
 

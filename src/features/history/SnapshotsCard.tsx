@@ -4,10 +4,10 @@ import { listSnapshots } from '@/lib/storage/snapshot-repository';
 import { AppText } from '@/src/components/ui/AppText';
 import { Card } from '@/src/components/ui/Card';
 import { InlineMessage } from '@/src/components/ui/InlineMessage';
+import { PagedRows } from '@/src/components/ui/PagedRows';
 import { useCanUseFeature } from '@/src/hooks/use-feature';
 import { useHomeStore } from '@/src/store/home-store';
 
-import { PagedRows } from './PagedRows';
 import { QueryResult } from './QueryResult';
 import { SaveSnapshotButton } from './SaveSnapshotButton';
 import { SnapshotRow } from './SnapshotRow';

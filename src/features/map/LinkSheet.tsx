@@ -4,7 +4,7 @@ import type { MapEdge } from '@/lib/map/graph';
 import type { Device } from '@/lib/model/device';
 import { findLink } from '@/lib/model/report-index';
 import type { ScanReport } from '@/lib/model/scan';
-import { describeLinkMetrics } from '@/lib/wording/links';
+import { describeLinkMetrics, CACHED_READINGS_TEXT } from '@/lib/wording/links';
 import { describeMissingDirection, EDGE_USAGE_TEXTS } from '@/lib/wording/map';
 import { SignalReadout } from '@/src/components/mesh/SignalReadout';
 import { AppText } from '@/src/components/ui/AppText';
@@ -57,9 +57,7 @@ export function LinkSheet({
       <AppText>{detail}</AppText>
       <DirectionCard report={report} reporter={from} neighbor={to} />
       <DirectionCard report={report} reporter={to} neighbor={from} />
-      {(from.cached || to.cached) && (
-        <InlineMessage text="These readings are cached or from a file, and may be old." />
-      )}
+      {(from.cached || to.cached) && <InlineMessage text={CACHED_READINGS_TEXT} />}
     </Sheet>
   );
 }

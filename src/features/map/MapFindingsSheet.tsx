@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { listOpenFindings } from '@/lib/map/findings';
 import type { ScanReport } from '@/lib/model/scan';
 import { AppText } from '@/src/components/ui/AppText';
+import { PagedRows } from '@/src/components/ui/PagedRows';
 import { Sheet } from '@/src/components/ui/Sheet';
-import { PagedRows } from '@/src/features/history/PagedRows';
 
 import { FindingRow } from './FindingRow';
 

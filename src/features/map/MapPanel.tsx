@@ -2,7 +2,8 @@ import { type ComponentType, type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { buildScene } from '@/lib/map/scene';
-import { describeIslands, NO_LINKS_TEXT } from '@/lib/wording/map';
+import { NO_LINKS_TEXT } from '@/lib/wording/links';
+import { describeIslands } from '@/lib/wording/map';
 import { InlineMessage } from '@/src/components/ui/InlineMessage';
 import { layout } from '@/src/design-system/layout';
 import { spacing } from '@/src/design-system/spacing';

@@ -5,9 +5,9 @@ import type { ScanReport } from '@/lib/model/scan';
 import { describePath } from '@/lib/wording/map';
 import { DeviceRow } from '@/src/components/mesh/DeviceRow';
 import { AppText } from '@/src/components/ui/AppText';
+import { PagedRows } from '@/src/components/ui/PagedRows';
 import { SearchField } from '@/src/components/ui/SearchField';
 import { Sheet } from '@/src/components/ui/Sheet';
-import { PagedRows } from '@/src/features/history/PagedRows';
 
 interface MapSearchSheetProps {
   report: ScanReport;

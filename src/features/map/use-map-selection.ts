@@ -1,8 +1,8 @@
 import { type RouteProp, useRoute } from '@react-navigation/native';
 import { useState } from 'react';
 
-import type { MapFocus } from '@/lib/map/scene';
 import { listOpenFindings } from '@/lib/map/findings';
+import type { MapFocus } from '@/lib/map/scene';
 import { indexDevices } from '@/lib/model/report-index';
 import type { ScanReport } from '@/lib/model/scan';
 import type { TabParamList } from '@/src/navigation/routes';

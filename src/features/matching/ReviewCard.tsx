@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { ReviewItem } from '@/lib/analysis/matching/review-items';
 import { CONFIDENCE_BY_REASON } from '@/lib/analysis/matching/apply-matches';
+import type { ReviewItem } from '@/lib/analysis/matching/review-items';
 import type { SourceRecord } from '@/lib/model/match';
 import { groupRecordsByDevice } from '@/lib/model/report-index';
 import type { ScanReport } from '@/lib/model/scan';

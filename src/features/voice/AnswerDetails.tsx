@@ -6,8 +6,8 @@ import { listUnique } from '@/lib/util/collections';
 import { describeDeviceChanges, listUnmutedChanges } from '@/lib/wording/answers';
 import { DeviceListCard } from '@/src/components/mesh/DeviceListCard';
 
-import { MeshGradeCard } from '../home/MeshGradeCard';
 import type { AnswerProps } from './AnswerCard';
+import { MeshGradeCard } from '../home/MeshGradeCard';
 
 /** What lies behind a spoken answer: the sub-grades, or the devices that it counts. */
 export function AnswerDetails({ report, topic }: AnswerProps): ReactNode {

@@ -7,8 +7,8 @@ import { memoizeByReference } from '@/lib/util/collections';
 import { useDialogStore } from '@/src/store/dialog-store';
 import { useServices } from '@/src/store/services-context';
 
-import { useIsForeground } from '../history/use-is-foreground';
 import { runWatchRound, type WatchRound } from './run-watch-round';
+import { useIsForeground } from '../history/use-is-foreground';
 
 /** Outlives the screen, so that reopening it does not shorten the interval. */
 const getWatchScheduler = memoizeByReference((_services: Services) => createWatchScheduler());

@@ -11,11 +11,11 @@ import { Pill } from '@/src/components/ui/Pill';
 import { layout } from '@/src/design-system/layout';
 import { spacing } from '@/src/design-system/spacing';
 
+import type { WhatIfProps } from './what-if-props';
 import { NODE_APPEARANCES } from '../map/appearance';
 import { MapStage } from '../map/MapStage';
 import { useMapDrawing } from '../map/use-map-drawing';
 import { MapView2D } from '../map/view-2d/MapView2D';
-import type { WhatIfProps } from './what-if-props';
 
 export function WhatIfMap({ report, result }: WhatIfProps): ReactNode {
   const drawing = useMapDrawing(report);

@@ -1,10 +1,9 @@
 import { test as base, expect } from '@playwright/test';
 
+import { AppDriver } from '@/dev/browser/app-driver';
 import { buildInstanceData } from '@/dev/home-assistant/instance-data';
 import { type StandInServer, startStandInServer } from '@/dev/home-assistant/server';
 import { buildScenarioHome, DEFAULT_SCENARIO } from '@/dev/simulator/scenario';
-
-import { AppDriver } from '@/dev/browser/app-driver';
 
 export { expect };
 

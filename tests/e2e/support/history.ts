@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import type { PastScan } from '@/dev/history/past-scans';
@@ -30,11 +29,4 @@ export function setAppState(page: Page, appState: 'active' | 'background') {
 export async function returnToForeground(page: Page) {
   await setAppState(page, 'background');
   await setAppState(page, 'active');
-}
-
-export async function listSeriousViolations(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .map(({ id, nodes }) => `${id}: ${nodes[0]?.html}`);
 }

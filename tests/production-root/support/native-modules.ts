@@ -1,8 +1,8 @@
 import { jest } from '@jest/globals';
 import { Platform } from 'react-native';
 
-import { PHONE_AT_HOME } from '@/dev/stand-ins/phone/phone-state';
 import { buildScenarioHome, DEFAULT_SCENARIO } from '@/dev/simulator/scenario';
+import { PHONE_AT_HOME } from '@/dev/stand-ins/phone/phone-state';
 import { createSimulatedDiscoveryBridge } from '@/dev/stand-ins/phone/simulated-discovery-bridge';
 import { createSimulatedHomeBridge } from '@/dev/stand-ins/phone/simulated-home-bridge';
 import { SUBSCRIPTION_PRODUCT_ID } from '@/src/platform/build-settings';

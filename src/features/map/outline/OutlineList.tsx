@@ -7,10 +7,10 @@ import { AppText } from '@/src/components/ui/AppText';
 import { TermButtons } from '@/src/components/ui/TermButtons';
 import { VirtualList } from '@/src/components/ui/VirtualList';
 
-import type { MapFonts } from '../drawing/fonts';
 import { getOutlineMetrics } from './outline-metrics';
 import { OutlinePage, PAGE_ROW_COUNT } from './OutlinePage';
 import { useFolding } from './use-folding';
+import type { MapFonts } from '../drawing/fonts';
 
 interface OutlineListProps {
   entries: readonly OutlineEntry[];

@@ -5,12 +5,12 @@ import { useDerivedValue } from 'react-native-reanimated';
 
 import type { AnimatedRow } from '@/lib/map/outline/outline';
 
-import type { MapFonts } from '../drawing/fonts';
-import { recordPicture } from '../drawing/record-picture';
 import { createDrawableRows, drawRows } from './draw-rows';
 import type { OutlineMetrics } from './outline-metrics';
 import { OutlineRowView } from './OutlineRowView';
 import { type FoldAnimation, getFoldProgress } from './use-folding';
+import type { MapFonts } from '../drawing/fonts';
+import { recordPicture } from '../drawing/record-picture';
 
 /** Each canvas is a GPU surface, so rows share one by the page. */
 export const PAGE_ROW_COUNT = 12;

@@ -1,23 +1,23 @@
 import { type SkCanvas, type SkPaint, type SkPicture } from '@shopify/react-native-skia';
 
-import { isFabricTableFull } from '@/lib/map/fabric-slots';
 import { getCircleBounds } from '@/lib/map/geometry';
 import type { NodeKind, NodeSymbol } from '@/lib/map/graph';
 import type { AnimatedRow, OutlineEntry } from '@/lib/map/outline/outline';
+import { isFabricTableFull } from '@/lib/model/device';
 import type { FabricSlots } from '@/lib/model/device';
 import { colors } from '@/src/design-system/colors';
 
-import { drawEdge } from '../drawing/draw-scene';
-import type { MapFonts } from '../drawing/fonts';
-import { getNodeSprite } from '../drawing/node-sprites';
-import { getPaint } from '../drawing/paints';
-import { drawPictureAt, recordPicture } from '../drawing/record-picture';
 import {
   getSymbolCenterX,
   interpolateRowIndex,
   type OutlineMetrics,
   SYMBOL_SIZE,
 } from './outline-metrics';
+import { drawEdge } from '../drawing/draw-scene';
+import type { MapFonts } from '../drawing/fonts';
+import { getNodeSprite } from '../drawing/node-sprites';
+import { getPaint } from '../drawing/paints';
+import { drawPictureAt, recordPicture } from '../drawing/record-picture';
 
 const SYMBOL_SCALES: Record<NodeKind, number> = {
   border_router: 0.68,

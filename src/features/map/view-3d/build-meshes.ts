@@ -19,8 +19,8 @@ import { isEdgeDimmed, isNodeDimmed } from '@/lib/map/scene';
 import { colors } from '@/src/design-system/colors';
 
 import { DIMMED_OPACITY, getEdgeAppearance, NODE_APPEARANCES } from '../appearance';
-import type { SpatialScene } from './spatial-scene';
 import { createGlowMaterial, createOrbMaterial } from './orb-materials';
+import type { SpatialScene } from './spatial-scene';
 
 export type SceneMesh = InstancedMesh<BufferGeometry, Material>;
 

@@ -6,11 +6,11 @@ import { LabelPlacer } from '@/lib/map/labels/label-placer';
 import { placeNodeLabels, placeTitle } from '@/lib/map/labels/place-labels';
 import { describeNodeWithStatus } from '@/lib/wording/map';
 
+import type { OrbitCamera } from './orbit-camera';
+import type { SpatialScene } from './spatial-scene';
 import { createDrawableLabels, drawLabels } from '../drawing/draw-labels';
 import { recordPicture } from '../drawing/record-picture';
 import type { GetLabelSprite } from '../drawing/text-sprites';
-import type { OrbitCamera } from './orbit-camera';
-import type { SpatialScene } from './spatial-scene';
 
 /** Centred on the level first, then further above and below it. */
 const TITLE_LINE_OFFSETS = [0.5, 1.5, -0.5, 2.5, -1.5, -2.5];

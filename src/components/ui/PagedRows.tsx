@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { Button } from '@/src/components/ui/Button';
+import { Button } from './Button';
 
 const INITIAL_ROW_COUNT = 6;
 const PAGE_ROW_COUNT = 20;
