@@ -87,9 +87,11 @@ export async function analyzeRecords(
   });
   await checkpoint();
 
-  const previousLinks =
-    incremental && previous ? { report: previous.report, linkMemory: memory.linkMemory } : null;
-  const topology = buildTopology(profiles, decisions.routerLabels, now, previousLinks);
+  const previousTopology = previous && {
+    report: previous.report,
+    linkMemory: incremental ? memory.linkMemory : null,
+  };
+  const topology = buildTopology(profiles, decisions.routerLabels, now, previousTopology);
   const { devices, links, routes, networks, routerGraph, linkMemory } = topology;
   await checkpoint();
 

@@ -10,6 +10,7 @@ import type { SourceOutcome } from '@/lib/model/source';
 import type { Timestamp } from '@/lib/model/time';
 import { compareText, findFirstValue, listUnique } from '@/lib/util/collections';
 
+import { isUsableHexKey } from './matching/match-keys';
 import { THRESHOLDS } from './thresholds';
 
 export interface ReconciledRecords {
@@ -71,15 +72,19 @@ function pickDuplicate(first: ObservedRecord, second: ObservedRecord): ObservedR
   return JSON.stringify(first) >= JSON.stringify(second) ? first : second;
 }
 
-/** Finds stored records by node key, for a node that now arrives under another record id. */
-function indexByNodeKey(records: readonly SourceRecord[]): Map<string, SourceRecord> {
-  return new Map(
-    records.flatMap((record) => listScopedNodeKeys(record).map((key) => [key, record] as const)),
-  );
+/** The keys by which a record is recognised when it arrives under another record id. */
+function listContinuityKeys({ source, kind, rawKeys, nodeLabel }: ObservedRecord): string[] {
+  const keys =
+    kind === 'border_router'
+      ? [isUsableHexKey(rawKeys.borderAgentId) ? rawKeys.borderAgentId : nodeLabel]
+      : rawKeys.matterNodeKeys;
+  return keys.map((key) => `${formatListingScope(source, kind)}:${key}`);
 }
 
-function listScopedNodeKeys({ source, kind, rawKeys }: ObservedRecord): string[] {
-  return rawKeys.matterNodeKeys.map((key) => `${formatListingScope(source, kind)}:${key}`);
+function indexByContinuityKey(records: readonly SourceRecord[]): Map<string, SourceRecord> {
+  return new Map(
+    records.flatMap((record) => listContinuityKeys(record).map((key) => [key, record] as const)),
+  );
 }
 
 /** What becomes of a stored record that no source reported. Null removes it. */
@@ -119,13 +124,13 @@ export function reconcileRecords(
 
   const storedById = indexRecords(storedRecords);
   const absentRecords = new Set(storedRecords.filter((record) => !observedById.has(record.id)));
-  const absentByNodeKey = indexByNodeKey([...absentRecords]);
+  const absentByKey = indexByContinuityKey([...absentRecords]);
   const previousById = new Map<string, SourceRecord>();
   const records: SourceRecord[] = [];
   observedById.forEach((observed) => {
     let stored = storedById.get(observed.id) ?? null;
-    if (!stored && absentByNodeKey.size > 0) {
-      stored = findFirstValue(listScopedNodeKeys(observed), (key) => absentByNodeKey.get(key));
+    if (!stored && absentByKey.size > 0) {
+      stored = findFirstValue(listContinuityKeys(observed), (key) => absentByKey.get(key));
       if (stored) absentRecords.delete(stored);
     }
     if (stored) previousById.set(observed.id, stored);

@@ -17,7 +17,7 @@ export interface Route {
   /** Null, like `hopCount`, when no way to a border router is known. */
   borderRouterDeviceId: string | null;
   hopCount: number | null;
-  /** The route ends at a possible border router. */
+  /** The route ends at a possible border router, or at a router whose way on is not visible. */
   estimated: boolean;
   /** The device is unreachable, and this is the route that it last had. */
   lastKnown: boolean;

@@ -18,7 +18,7 @@ import { assertNotAborted } from '@/lib/util/cancellation';
 import { createCheckpoint } from '@/lib/util/checkpoint';
 
 import { type FetchRequest, fetchSources } from './fetch-sources';
-import { isOtherHome, listNewFiles } from './file-ownership';
+import { canEnterHistory, isLatestImport, listNewFiles } from './file-ownership';
 import { hasSignificantChange } from './significant-change';
 import { createFileOutcome } from './source-outcome';
 
@@ -108,7 +108,7 @@ export class ScanRunner {
     });
   }
 
-  /** Files that share no device with the stored home are a guest's, whatever `asGuest` says. */
+  /** Files of another home, or from earlier in the history, are shown without being stored. */
   importFiles(
     contents: FileContents,
     { asGuest }: { asGuest: boolean },
@@ -120,14 +120,15 @@ export class ScanRunner {
       const startedAt = this.services.clock.now();
       const outcome = createFileOutcome(contents);
       if (!outcome.result) return { type: 'no_answer', statuses: [outcome.status] };
-      if (asGuest || isOtherHome(contents, previous)) {
+      if (!asGuest && previous && isLatestImport(contents, previous))
+        return { type: 'unchanged', report: previous.report };
+      if (asGuest || !canEnterHistory(contents, previous)) {
         const { report } = await this.buildState(null, [outcome], startedAt, signal);
         return { type: 'guest', report };
       }
 
       const diagnosticsFiles = listNewFiles(contents, previous);
-      if (previous && diagnosticsFiles.length === 0)
-        return { type: 'unchanged', report: previous.report };
+
       const state = await this.buildState(
         previous,
         [createFileOutcome({ ...contents, diagnosticsFiles })],

@@ -22,9 +22,8 @@ export function createBorderRouterRecord(
   announcement: BorderRouterAnnouncement,
 ): ObservedRecord {
   const { instanceName, borderAgentId, extAddress, modelName } = announcement;
-  // The border agent id outlives address changes, unless the firmware leaves it zero.
-  const stableId = borderAgentId && /[^0]/.test(borderAgentId) ? borderAgentId : extAddress;
-  return createRecord(channel, 'border_router', stableId ?? instanceName, {
+  // Not the border agent id, which two units restored from one backup share.
+  return createRecord(channel, 'border_router', extAddress ?? instanceName, {
     reachable: true,
     userName: announcement.userName,
     nodeLabel: instanceName,

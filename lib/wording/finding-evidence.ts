@@ -77,7 +77,7 @@ function describeFact(report: ScanReport, evidence: FindingEvidence): string {
   const name = 'deviceId' in evidence ? getDeviceName(report, evidence.deviceId) : '';
   switch (evidence.kind) {
     case 'all_nodes_unreachable':
-      return `All ${evidence.nodeCount} Matter devices are unreachable at once, ${evidence.ipNodeCount} of them on Wi-Fi or Ethernet.`;
+      return `All ${evidence.nodeCount} Matter devices are unreachable at once${evidence.ipNodeCount > 0 ? `, ${evidence.ipNodeCount} of them on Wi-Fi or Ethernet` : ''}.`;
     case 'thread_nodes_unreachable':
       return evidence.reachableIpNodeCount > 0
         ? `All ${evidence.nodeCount} Thread devices on the network are unreachable, but not ${formatCount(evidence.reachableIpNodeCount, 'device')} on Wi-Fi or Ethernet.`

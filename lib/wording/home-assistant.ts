@@ -1,5 +1,5 @@
 import type { AddressProblem, TokenProblem } from '@/lib/sources/home-assistant/credentials';
-import type { ReadStep } from '@/lib/sources/home-assistant/read-instance';
+import type { ReadStep } from '@/lib/sources/home-assistant/step-runner';
 
 import { describeSourceIssue } from './sources';
 

@@ -40,6 +40,47 @@ describe('outages', () => {
     ).toMatchObject([{ kind: 'router_down', culprits: ['Z'], affected: ['B', 'Sensor'] }]);
   });
 
+  it("finds the head of a chain although the dead routers' route rows have LqiOut 0", async () => {
+    const rows = { 'Z>Hub': { lqiOut: 0 }, 'B>Z': { lqiOut: 0 } };
+    expect(
+      await listFindings('problem', 'Hub-Z Z-B B-Sensor Hub-C', {
+        offline: ['Z', 'B', 'Sensor'],
+        rows,
+      }),
+    ).toMatchObject([{ culprits: ['Z'] }]);
+  });
+
+  it('blames a vanished hidden border router while a visible one remains', async () => {
+    const scans = await scanBeforeAndAfter('Hub1 Unknown-A A-Sensor Hub2-B', [
+      'Hub1',
+      'A',
+      'Sensor',
+    ]);
+    expect(scans.listFindings('problem')).toMatchObject([
+      { culprits: ['Hub1'], affected: ['A', 'Sensor'] },
+    ]);
+  });
+
+  it('gives each of two vanished border routers its own devices', async () => {
+    const scans = await scanBeforeAndAfter('Hub1-A Hub2-B', ['Hub1', 'Hub2', 'A', 'B']);
+    expect(scans.listFindings('problem')).toMatchObject([{ affected: ['A'] }, { affected: ['B'] }]);
+  });
+
+  it("remembers a dead device's parent once no table shows it", async () => {
+    const scans = await scanRecords(buildMesh('Hub1-Sensor Hub2-A'));
+    await scans.runScan(createAnswer(buildMesh('Sensor Hub2-A', { offline: ['Sensor'] })));
+    expect(scans.listFindings('problem')).toMatchObject([
+      { culprits: ['Hub1'], affected: ['Sensor'] },
+    ]);
+  });
+
+  it('blames the controller when it reaches no node and gives no transports', async () => {
+    const scans = await scanRecords(
+      ['A', 'B', 'C'].map((name) => createNode('home_assistant', name, { reachable: false })),
+    );
+    expect(scans.listFindings('problem')).toMatchObject([{ kind: 'controller_down' }]);
+  });
+
   it('calls a dead router with no dead dependents just offline', async () => {
     expect(await listFindings('problem', 'Hub-A Hub-B', { offline: ['A'] })).toMatchObject([
       { kind: 'device_offline', culprits: ['A'] },

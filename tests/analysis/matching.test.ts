@@ -2,7 +2,9 @@ import { describe, expect, it } from 'vitest';
 
 import { isPlaceholder } from '@/lib/analysis/matching/match-keys';
 import { listReviewItems } from '@/lib/analysis/matching/review-items';
+import { createBorderRouterRecord } from '@/lib/sources/border-router-record';
 
+import { buildMesh, getAddress } from '../support/mesh';
 import { createAnswer, createNode, scanRecords } from '../support/records';
 
 const ADDRESS = { extAddress: '5ec7a91b3d20f684' };
@@ -84,6 +86,35 @@ describe('matching by key', () => {
   });
 });
 
+describe('border routers', () => {
+  const AGENT_ID = '7c1f03aa92d54e6b8810cc37f2a9b645';
+  const createBorderRouter = (instanceName, borderAgentId, extAddress) =>
+    createBorderRouterRecord('discovery', {
+      instanceName,
+      borderAgentId,
+      extAddress,
+      vendorName: null,
+      modelName: null,
+      thread: {},
+    });
+
+  it('stay two devices when they share a border agent id', async () => {
+    const { report } = await scanRecords(
+      ['A', 'B'].map((name) => createBorderRouter(name, AGENT_ID, getAddress(name))),
+    );
+    expect(report.devices).toHaveLength(2);
+  });
+
+  it.each([AGENT_ID, null])(
+    'with border agent id %s stay one device across an address change',
+    async (agentId) => {
+      const scans = await scanRecords([createBorderRouter('Hub', agentId, getAddress('old'))]);
+      await scans.runScan(createAnswer([createBorderRouter('Hub', agentId, getAddress('new'))]));
+      expect(scans.report.devices).toMatchObject([{ id: 'd1', reachable: true }]);
+    },
+  );
+});
+
 describe('matching by name', () => {
   it.each([
     ['name and model', 'Glow', 0.6],
@@ -137,6 +168,17 @@ describe('a device that was paired again', () => {
     const scans = await scanRecords(createTwins(true, true));
     await scans.runScan(createAnswer(createTwins(false, true)));
     expect(scans.report.devices).toHaveLength(2);
+  });
+
+  it('is no unidentified node where a table still lists its old address', async () => {
+    const fields = Object.fromEntries(
+      ['Old', 'New'].map((name) => [
+        name,
+        { rawKeys: { ...SERIAL, extAddress: getAddress(name) } },
+      ]),
+    );
+    const { report } = await scanRecords(buildMesh('A-Old A-New', { offline: ['Old'], fields }));
+    expect(report.devices.map((device) => device.displayName)).toEqual(['A', 'New']);
   });
 
   it('keeps its history when the old node is replaced', async () => {

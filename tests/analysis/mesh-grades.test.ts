@@ -51,6 +51,12 @@ describe('sub-grades', () => {
     expect((await findSubGrades('Hub-A Hub-B:1', { offline: ['B'] })).linkQuality).toBe('A');
   });
 
+  it('leaves routers behind one that publishes no table out of coverage', async () => {
+    expect(
+      (await findSubGrades('Hub-A Hub-B B-C B-D', { thread: { B: { neighbors: null } } })).coverage,
+    ).toBe('A');
+  });
+
   it('measures nothing in a home without Thread', async () => {
     expect(await findSubGrades('Wifi')).toEqual({
       coverage: null,

@@ -79,6 +79,23 @@ describe('findings from drops', () => {
     expect(scans.listFindings('warning')).toMatchObject([{ kind: 'flapping', culprits: ['Plug'] }]);
   });
 
+  it('reports a flapping bridge once, with the devices behind it', async () => {
+    const fields = { Lamp: { bridgeRecordId: 'home_assistant:node:Wifi' } };
+    const scans = await scanWithHistory(['Wifi', 'Lamp'], outages, { fields });
+    expect(scans.listFindings('flapping')).toMatchObject([
+      { culprits: ['Wifi'], affected: ['Lamp'] },
+    ]);
+  });
+
+  it('counts a device with no visible route that drops at the same times as affected', async () => {
+    const scans = await scanWithHistory(['Plug', 'Sensor1', 'Lamp'], outages, {
+      thread: { Lamp: { neighbors: null } },
+    });
+    expect(scans.listFindings('problem')).toMatchObject([
+      { culprits: ['Plug'], affected: ['Lamp', 'Sensor1'] },
+    ]);
+  });
+
   it('reports outages of the whole home once, with no culprit', async () => {
     const scans = await scanWithHistory(ALL_NODES, outages);
     expect([...scans.listFindings('problem'), ...scans.listFindings('warning')]).toMatchObject([

@@ -128,6 +128,15 @@ describe('a file on top of a stored home', () => {
     });
   });
 
+  it('is shown as it was, without an observation, when it is an earlier file', async () => {
+    const runner = await openRunner();
+    await importContents([dumpText], runner);
+    await importContents([JSONStringify({ ...nodes[0], available: false })], runner);
+    const { report } = await importContents([dumpText], runner);
+    expect(report.devices.filter((device) => device.reachable === false)).toEqual([]);
+    expect(runner.state.memory.scanCount).toBe(2);
+  });
+
   it('removes nothing when it holds one device', async () => {
     const { result } = await importAfterDump(JSONStringify({ ...nodes[0], available: false }));
     expect(listIdentifiedDevices(result.report.devices)).toHaveLength(nodes.length);

@@ -125,5 +125,5 @@ export function buildDeviceProfile(
   const readingsRecord = records.find((record) => record.thread?.neighbors) ?? records[0];
   device.cached = readingsRecord !== undefined && (readingsRecord.cached || readingsRecord.stale);
   if (device.isBorderRouter && device.threadRole === 'none') device.threadRole = 'border_router';
-  return { device, records };
+  return { device, records, allRecords };
 }

@@ -6,4 +6,6 @@ export interface DeviceProfile {
   device: Device;
   /** Without dead twins. */
   records: SourceRecord[];
+  /** With dead twins, whose old addresses can linger in neighbours' tables. */
+  allRecords: SourceRecord[];
 }

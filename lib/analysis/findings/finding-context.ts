@@ -9,6 +9,9 @@ import { groupBy, memoizeByReference } from '@/lib/util/collections';
 
 import type { RouterVertex } from '../topology/router-graph';
 
+/** Sorts a device with no known route after all others. */
+export const UNKNOWN_HOP_COUNT = 1_000_000;
+
 export interface FindingInput extends Pick<
   ScanReport,
   'devices' | 'sourceRecords' | 'deviceScores' | 'links' | 'routes' | 'networks'

@@ -1,5 +1,5 @@
 import { isRouteRoot } from '@/lib/model/device';
-import { groupLinksByReporter, indexRoutes } from '@/lib/model/report-index';
+import { indexRoutes } from '@/lib/model/report-index';
 import { indexBy, memoizeByReference } from '@/lib/util/collections';
 
 import { THRESHOLDS } from '../thresholds';
@@ -24,8 +24,8 @@ export function isRouteInDoubt(context: FindingContext, deviceId: string): boole
   if (!start) return false;
   if (indexRoutes(context.routes).get(deviceId)?.estimated) return true;
   const reached = new Set([start]);
-  for (const { device, lqiByNeighbor } of reached) {
-    if (!isRouteRoot(device) && !groupLinksByReporter(context.links).has(device.id)) return true;
+  for (const { hasTable, lqiByNeighbor } of reached) {
+    if (!hasTable) return true;
     lqiByNeighbor.forEach((lqi, neighbor) => {
       const isRelay = neighbor.device.reachable !== false && !isRouteRoot(neighbor.device);
       if (lqi > THRESHOLDS.weakLqi && isRelay) reached.add(neighbor);

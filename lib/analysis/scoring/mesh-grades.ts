@@ -40,17 +40,13 @@ function measureRoutes({
   let routerCount = 0;
   let coveredRouterCount = 0;
   let maxHopCount = 0;
-  routes.forEach(({ deviceId, hopCount, lastKnown }) => {
+  routes.forEach(({ deviceId, hopCount, lastKnown, estimated }) => {
     const device = devicesById.get(deviceId);
     if (!device || lastKnown || device.unidentified || device.isBorderRouter) return;
     if (hopCount !== null && hopCount > maxHopCount) maxHopCount = hopCount;
     if (!isRouter(device)) return;
-    // No route is a measurement only where the router's links and a border router's are both visible.
-    if (
-      hopCount !== null ||
-      (linksByReporter.has(deviceId) && rootedNetworkIds.has(device.networkId))
-    )
-      routerCount++;
+    // Having no route is a measurement only where no link on the way can be invisible.
+    if (hopCount !== null || (!estimated && rootedNetworkIds.has(device.networkId))) routerCount++;
     if (hopCount !== null && hopCount <= THRESHOLDS.coveredHopCount) coveredRouterCount++;
   });
   return { routerCount, coveredRouterCount, maxHopCount: maxHopCount || null };

@@ -21,8 +21,8 @@ export function buildAddressEntries(
   const tiedAddresses = new Map(
     routerLabels.map((label) => [label.borderRouterDeviceId, label.extAddress]),
   );
-  return profiles.map(({ device, records }) => {
-    const extAddresses = records
+  return profiles.map(({ device, allRecords }) => {
+    const extAddresses = allRecords
       .map((record) => record.rawKeys.extAddress)
       .concat(tiedAddresses.get(device.id) ?? null)
       .filter((address, index, addresses) => addresses.indexOf(address) === index)

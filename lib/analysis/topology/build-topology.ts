@@ -23,6 +23,12 @@ export interface LinkMemory {
   tableRecordIds: string[];
 }
 
+interface PreviousTopology {
+  report: ScanReport;
+  /** Null links every table anew. */
+  linkMemory: LinkMemory | null;
+}
+
 export interface Topology {
   /** The profiles' devices, followed by the unidentified nodes. */
   devices: Device[];
@@ -55,14 +61,14 @@ export function buildTopology(
   profiles: readonly DeviceProfile[],
   routerLabels: readonly RouterLabel[],
   now: Timestamp,
-  previous: { report: ScanReport; linkMemory: LinkMemory } | null,
+  previous: PreviousTopology | null,
 ): Topology {
   const hasRoundedValues = profiles.some((profile) => profile.records.some(isRounded));
   assignNetworks(profiles, hasRoundedValues);
   const addressEntries = buildAddressEntries(profiles, routerLabels);
   // Change detection compares exact addresses, so rounded input is always linked anew.
   const previousLinks =
-    previous && !hasRoundedValues
+    previous?.linkMemory && !hasRoundedValues
       ? restorePreviousLinks(previous.report, previous.linkMemory)
       : null;
   const { tables, relinkedDeviceCount } = buildLinks(
@@ -78,7 +84,7 @@ export function buildTopology(
   const linkedIds = inferFromTables(tables, devicesById, routerLabels, now);
   const devices = [...devicesById.values()];
   const routeCertainty = markPossibleBorderRouters(devices, linkedIds);
-  const parentIds = findParents(tables, devicesById);
+  const parentIds = findParents(tables, devicesById, previous?.report.routes ?? []);
   const routerGraph = buildRouterGraph(devices, links);
   return {
     devices,

@@ -1,5 +1,6 @@
 import { type Device, isRouter } from '@/lib/model/device';
 import { getParentRloc16, isRouterRloc16 } from '@/lib/model/thread';
+import type { Route } from '@/lib/model/topology';
 import { appendToGroup } from '@/lib/util/collections';
 
 import type { LinkedTable } from './build-links';
@@ -17,6 +18,7 @@ const RANK = { ownTable: 0, ownRloc16OfReed: 0, parentTable: 1, ownRloc16: 2 };
 export function findParents(
   tables: readonly LinkedTable[],
   devicesById: ReadonlyMap<string, Device>,
+  previousRoutes: readonly Route[],
 ): Map<string, string> {
   const candidatesByChild = new Map<Device, ParentCandidate[]>();
   tables.forEach(({ profile: { device: reporter }, rows, links }) => {
@@ -56,6 +58,16 @@ export function findParents(
   });
 
   const parentIds = new Map<string, string>();
+  // A parent drops a dead child from its table, so the previous scan may be all that knows of it.
+  previousRoutes.forEach(({ deviceId, nextHopDeviceId }) => {
+    if (
+      nextHopDeviceId &&
+      devicesById.get(deviceId)?.reachable === false &&
+      devicesById.has(nextHopDeviceId)
+    ) {
+      parentIds.set(deviceId, nextHopDeviceId);
+    }
+  });
   candidatesByChild.forEach((candidates, child) => {
     let best: ParentCandidate | undefined;
     for (const candidate of candidates) {

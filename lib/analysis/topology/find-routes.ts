@@ -24,26 +24,18 @@ function comparePaths(first: Path, second: Path): number {
   );
 }
 
-/** Dijkstra's algorithm from all border routers at once, over the routers that `isUsable` accepts. */
-export function findCheapestPaths(
-  graph: readonly RouterVertex[],
+/** Dijkstra's algorithm from all of `roots` at once. Adds to `paths` the routers that they reach. */
+function extendPaths(
+  paths: Map<string, Path>,
+  roots: readonly RouterVertex[],
   isUsable: (device: Device) => boolean,
-): Map<string, Path> {
-  const paths = new Map<string, Path>();
-  for (const vertex of graph) {
-    const { device } = vertex;
-    if (isRouteRoot(device) && isUsable(device)) {
-      paths.set(device.id, {
-        vertex,
-        nextHop: null,
-        root: device,
-        cost: 0,
-        hopCount: 0,
-        tieRank: 0,
-      });
-    }
+): void {
+  const queue = new TinyQueue<Path>([], comparePaths);
+  for (const vertex of roots) {
+    const path = { vertex, nextHop: null, root: vertex.device, cost: 0, hopCount: 0, tieRank: 0 };
+    paths.set(vertex.device.id, path);
+    queue.push(path);
   }
-  const queue = new TinyQueue([...paths.values()], comparePaths);
   while (queue.length > 0) {
     const path = queue.pop() as Path;
     const nextHop = path.vertex.device;
@@ -68,6 +60,25 @@ export function findCheapestPaths(
       queue.push(candidate);
     });
   }
+}
+
+/** Each usable router's cheapest path to a border router or, failing that, to a router that may lead on. */
+export function findCheapestPaths(
+  graph: readonly RouterVertex[],
+  isUsable: (device: Device) => boolean,
+): Map<string, Path> {
+  const paths = new Map<string, Path>();
+  const vertices = graph.filter(({ device }) => isUsable(device));
+  extendPaths(
+    paths,
+    vertices.filter(({ device }) => isRouteRoot(device)),
+    isUsable,
+  );
+  extendPaths(
+    paths,
+    vertices.filter(({ device, hasTable }) => !hasTable && !paths.has(device.id)),
+    isUsable,
+  );
   return paths;
 }
 
@@ -94,12 +105,13 @@ export function findRoutes(
     .map((device) => {
       const parentId = isRouter(device) ? null : (getParentId(device.id) ?? null);
       const path = paths.get(parentId ?? device.id);
+      const completePath = path && isRouteRoot(path.root) ? path : null;
       return {
         deviceId: device.id,
         nextHopDeviceId: parentId ?? path?.nextHop?.id ?? null,
-        borderRouterDeviceId: path?.root.id ?? null,
-        hopCount: path ? path.hopCount + (parentId === null ? 0 : 1) : null,
-        estimated: path?.root.possibleBorderRouter ?? false,
+        borderRouterDeviceId: completePath?.root.id ?? null,
+        hopCount: completePath ? completePath.hopCount + (parentId === null ? 0 : 1) : null,
+        estimated: path !== undefined && !path.root.isBorderRouter,
         lastKnown: !isOnline(device),
       };
     });

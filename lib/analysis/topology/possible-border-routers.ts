@@ -19,8 +19,15 @@ export function markPossibleBorderRouters(
       (router) => router.isBorderRouter && router.reachable !== false,
     );
     const hiddenCount = announced.filter((router) => !linkedIds.has(router.id)).length;
-    if (announced.length > 0 && hiddenCount === 0) continue;
-    const standIns = routers.filter((router) => router.unidentified);
+    const hasLostHiddenRouter = routers.some(
+      (router) => router.isBorderRouter && router.reachable === false && !linkedIds.has(router.id),
+    );
+    const needsStandIn = announced.length === 0 || hiddenCount > 0;
+    const standIns = routers.filter(
+      (router) =>
+        router.unidentified &&
+        (needsStandIn || (hasLostHiddenRouter && router.reachable === false)),
+    );
     for (const standIn of standIns) standIn.possibleBorderRouter = true;
     const currentCount = standIns.filter((standIn) => standIn.reachable !== false).length;
     if (currentCount > hiddenCount) certainty = 'at_best';

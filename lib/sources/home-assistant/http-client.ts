@@ -49,11 +49,14 @@ async function readBody(
  * the redirect mode and the body stream. So axios gets a fetch that applies the idle timeout and
  * the size limit itself, and is told to use neither class.
  */
-function createFetchEnvironment(config: ClientConfig): AxiosRequestConfig['env'] {
+function createFetchEnvironment(
+  config: ClientConfig,
+  signal: AbortSignal,
+): AxiosRequestConfig['env'] {
   const fetchWithLimits = async (url: string, init: RequestInit): Promise<Partial<Response>> => {
     const response = await withIdleTimeout(
       config,
-      config.network.fetch(url, { ...init, credentials: 'omit' }),
+      config.network.fetch(url, { ...init, signal, credentials: 'omit' }),
     );
     const refusal = findRefusal(response);
     const { status, headers, body } = response;
@@ -73,16 +76,17 @@ export async function downloadBytes(
   path: AllowedPath,
   signal: AbortSignal,
 ): Promise<Uint8Array> {
-  // Aborted at the end, so that a refused or stalled reply stops arriving.
+  // axios detaches from its signal on failure, which would leave a stalled request open.
   const controller = new AbortController();
+  signal.addEventListener('abort', () => controller.abort());
   try {
     const response = await axios.get<ArrayBuffer>(config.url + path, {
       adapter: 'fetch',
-      env: createFetchEnvironment(config),
+      env: createFetchEnvironment(config, controller.signal),
       headers: { Authorization: `Bearer ${config.token}` },
       maxRedirects: 0,
       responseType: 'arraybuffer',
-      signal: AbortSignal.any([signal, controller.signal]),
+      signal,
     });
     return new Uint8Array(response.data);
   } catch (error) {

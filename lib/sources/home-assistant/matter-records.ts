@@ -1,6 +1,11 @@
-import { createRecord, formatMatterNodeKey, type ObservedRecord } from '@/lib/model/record';
+import {
+  createRecord,
+  formatMatterNodeKey,
+  type ObservedRecord,
+  type RecordKind,
+} from '@/lib/model/record';
 import type { SourceResult } from '@/lib/model/source';
-import { findFirstValue } from '@/lib/util/collections';
+import { findFirstValue, groupBy } from '@/lib/util/collections';
 
 import {
   buildRegistryFields,
@@ -21,7 +26,7 @@ interface RegisteredNode {
   nodeKey: string;
   isBridged: boolean;
   row: RegistryRow;
-  /** Nodes with equal serials collapse into one row, whose entities then describe none of them alone. */
+  /** Nodes with equal serials collapse into one row. */
   sharesRow: boolean;
   /** Of the nodes in one row, the most recently paired that is not bridged. */
   isPrimary: boolean;
@@ -64,12 +69,40 @@ function createRegistryOnlyRecord(
   return { record, row };
 }
 
+function applyRegistryRow(
+  record: ObservedRecord,
+  { row, sharesRow, isBridged }: RegisteredNode,
+): ObservedRecord {
+  const { device, room } = row;
+  const named = { ...record, userName: sharesRow && isBridged ? null : device.name_by_user, room };
+  // Just after the server starts, a node can have no attributes.
+  return record.incomplete
+    ? {
+        ...named,
+        nodeLabel: device.name,
+        productName: device.model,
+        vendorName: device.manufacturer,
+      }
+    : named;
+}
+
+/** The available entities of a shared row describe its only live node, if it has just one. */
+function assignSharedRows(joinedRecords: JoinedRecord[]): void {
+  for (const sharers of groupBy(joinedRecords, ({ row }) => row).values()) {
+    if (sharers.length === 1) continue;
+    const liveNodes = sharers.filter(({ record }) => record.kind === 'node' && record.reachable);
+    for (const sharer of sharers) {
+      if (liveNodes.length > 1 || sharer !== liveNodes[0]) sharer.row = null;
+    }
+  }
+}
+
 /** Gives dumped nodes the owner's names and rooms. Without a full dump, the registry fills the gaps. */
 export function joinMatterRecords(
   dump: SourceResult | null,
   rows: readonly RegistryRow[],
   states: EntityStates,
-): { joinedRecords: JoinedRecord[]; isFullListing: boolean } {
+): { joinedRecords: JoinedRecord[]; listedKinds: RecordKind[] } {
   const unjoinedNodes = new Map(
     rows.flatMap(listRegisteredNodes).map((node) => [node.nodeKey, node]),
   );
@@ -77,19 +110,17 @@ export function joinMatterRecords(
     const node = findFirstValue(record.rawKeys.matterNodeKeys, (key) => unjoinedNodes.get(key));
     if (!node) return { record, row: null };
     unjoinedNodes.delete(node.nodeKey);
-    const userName = node.sharesRow && node.isBridged ? null : node.row.device.name_by_user;
-    return {
-      record: { ...record, userName, room: node.row.room },
-      row: node.sharesRow ? null : node.row,
-    };
+    return { record: applyRegistryRow(record, node), row: node.row };
   });
-  if (dump?.listedKinds.includes('node')) return { joinedRecords, isFullListing: true };
+  assignSharedRows(joinedRecords);
+  if (dump?.listedKinds.includes('node')) return { joinedRecords, listedKinds: dump.listedKinds };
 
   const primaryNodes = [...unjoinedNodes.values()].filter((node) => node.isPrimary);
+  const isFullListing = dump === null && primaryNodes.length === unjoinedNodes.size;
   return {
     joinedRecords: joinedRecords.concat(
       primaryNodes.map((node) => createRegistryOnlyRecord(node, states)),
     ),
-    isFullListing: dump === null && primaryNodes.length === unjoinedNodes.size,
+    listedKinds: isFullListing ? ['node', 'bridged'] : [],
   };
 }

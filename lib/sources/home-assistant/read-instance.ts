@@ -1,6 +1,6 @@
 import type { RecordKind } from '@/lib/model/record';
 import type { FetchOptions, SourceResult } from '@/lib/model/source';
-import { getSourceIssue, SourceError, type SourceIssue } from '@/lib/model/source-issue';
+import { SourceError } from '@/lib/model/source-issue';
 
 import { fetchAvailabilityHistory } from './availability-history';
 import { fetchBorderRouters } from './border-routers';
@@ -9,58 +9,16 @@ import { downloadDiagnostics, downloadStates, verifyToken } from './downloads';
 import { buildHomeKitRecords } from './homekit-records';
 import { joinMatterRecords } from './matter-records';
 import { sendRefreshCommand } from './refresh-link-tables';
-import { type EntityStates, fetchRegistryRows } from './registry';
+import { type EntityStates, fetchRegistry } from './registry';
 import { configEntriesSchema, currentUserSchema } from './reply-schemas';
 import { CommandError, SocketClient } from './socket-client';
-
-export const READ_STEPS = [
-  'token',
-  'websocket',
-  'admin',
-  'registry',
-  'states',
-  'matter',
-  'diagnostics',
-  'routers',
-] as const;
-export type ReadStep = (typeof READ_STEPS)[number];
+import { type StepListener, StepRunner } from './step-runner';
 
 export interface ReadOptions extends Pick<FetchOptions, 'historyRange' | 'refreshLinkTables'> {
-  /** Called as each step ends, with null on success. */
-  onStep?: (step: ReadStep, issue: SourceIssue | null) => void;
+  onStep?: StepListener;
 }
 
 const NO_STATES: EntityStates = new Map();
-
-/** Reports each step, and collects the issues of those that a scan can do without. */
-class StepRunner {
-  readonly issues: SourceIssue[] = [];
-
-  constructor(private readonly onStep: ReadOptions['onStep']) {}
-
-  async runRequired<Result>(step: ReadStep, task: Promise<Result>): Promise<Result> {
-    try {
-      const result = await task;
-      this.onStep?.(step, null);
-      return result;
-    } catch (error) {
-      if (error instanceof SourceError) this.onStep?.(step, error.issue);
-      throw error;
-    }
-  }
-
-  async runOptional<Result>(step: ReadStep, task: Promise<Result>): Promise<Result | null> {
-    try {
-      return await this.runRequired(step, task);
-    } catch (error) {
-      const issue = getSourceIssue(error);
-      // Each further request with a rejected token would count towards a ban.
-      if (issue.code === 'token_rejected') throw error;
-      if (!this.issues.some(({ code }) => code === issue.code)) this.issues.push(issue);
-      return null;
-    }
-  }
-}
 
 async function verifyAdmin(socket: SocketClient): Promise<true> {
   const user = await socket.sendCommand({ type: 'auth/current_user' }, currentUserSchema);
@@ -84,6 +42,25 @@ function rethrowAsDiscoveryFailure(error: unknown): never {
     : error;
 }
 
+/** One after the other, so that a token that is rejected midway fails only once. */
+async function runDownloads(
+  config: ClientConfig,
+  matterEntryId: string | null,
+  steps: StepRunner,
+  signal: AbortSignal,
+): Promise<{ states: EntityStates; dump: SourceResult | null }> {
+  const states = (await steps.runOptional('states', downloadStates(config, signal))) ?? NO_STATES;
+  const isHostSilent = states === NO_STATES && steps.issues.some(({ code }) => code === 'timeout');
+  if (matterEntryId === null || isHostSilent) return { states, dump: null };
+  return {
+    states,
+    dump: await steps.runOptional(
+      'diagnostics',
+      downloadDiagnostics(config, matterEntryId, signal),
+    ),
+  };
+}
+
 async function runSteps(
   config: ClientConfig,
   signal: AbortSignal,
@@ -102,35 +79,34 @@ async function runSteps(
     : null;
   // Older servers cannot refresh, and then the scan reads their cache as usual.
   if (isAdmin && options.refreshLinkTables) await sendRefreshCommand(socket).catch(() => undefined);
-  const rows = await steps.runRequired('registry', fetchRegistryRows(socket));
-  const states = (await steps.runOptional('states', downloadStates(config, signal))) ?? NO_STATES;
   const entryId = await steps.runOptional('matter', findMatterEntryId(socket));
-  const dump =
-    isAdmin && entryId
-      ? await steps.runOptional('diagnostics', downloadDiagnostics(config, entryId, signal))
-      : null;
+  // Both at once, so that a host that falls silent costs one timeout.
+  const [{ rows, isComplete }, { states, dump }] = await Promise.all([
+    fetchRegistry(socket, steps),
+    runDownloads(config, isAdmin && entryId, steps, signal),
+  ]);
 
   // While the integration is not loaded, its entities are unavailable whatever the devices do.
   const matter = joinMatterRecords(dump, rows, entryId ? states : NO_STATES);
   const joinedRecords = [...matter.joinedRecords, ...buildHomeKitRecords(rows, states)];
   // Users can turn the recorder off, so missing history is not an issue.
   const availability =
-    entryId && options.historyRange
+    entryId && isComplete && options.historyRange
       ? await fetchAvailabilityHistory(socket, joinedRecords, states, options.historyRange).catch(
           () => null,
         )
       : null;
   const routers = await pendingRouters;
 
-  const listedKinds: RecordKind[] = ['accessory'];
-  if (matter.isFullListing && entryId && (dump || !isAdmin)) listedKinds.push('node', 'bridged');
+  const records = [
+    ...joinedRecords.map(({ record }) => (isComplete ? record : { ...record, incomplete: true })),
+    ...(routers ?? []),
+  ];
+  if (records.length === 0 && steps.issues[0]) throw new SourceError(steps.issues[0]);
+  const listedKinds: RecordKind[] = isComplete ? ['accessory'] : [];
+  if (dump || (entryId && isComplete && !isAdmin)) listedKinds.push(...matter.listedKinds);
   if (routers) listedKinds.push('border_router');
-  return {
-    records: [...joinedRecords.map(({ record }) => record), ...(routers ?? [])],
-    listedKinds,
-    issues: steps.issues,
-    availability: availability ?? undefined,
-  };
+  return { records, listedKinds, issues: steps.issues, availability: availability ?? undefined };
 }
 
 /** Reads everything that a scan needs. Rejects with a `SourceError` when nothing could be read. */

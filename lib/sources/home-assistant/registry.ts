@@ -1,6 +1,9 @@
+import type { z } from 'zod';
+
 import type { RecordFields } from '@/lib/model/record';
 import { groupBy } from '@/lib/util/collections';
 
+import type { AllowedCommand } from './allow-list';
 import {
   areasSchema,
   devicesSchema,
@@ -9,6 +12,7 @@ import {
   type RegistryEntity,
 } from './reply-schemas';
 import type { SocketClient } from './socket-client';
+import type { StepRunner } from './step-runner';
 
 export const UNAVAILABLE_STATE = 'unavailable';
 
@@ -23,14 +27,32 @@ export interface RegistryRow {
   entities: RegistryEntity[];
 }
 
+export interface Registry {
+  rows: RegistryRow[];
+  /** False when a list could not be read, so that names, rooms or devices may be missing. */
+  isComplete: boolean;
+}
+
 /** One command at a time, so that each large reply gets the full timeout. */
-export async function fetchRegistryRows(socket: SocketClient): Promise<RegistryRow[]> {
-  const areas = await socket.sendCommand({ type: 'config/area_registry/list' }, areasSchema);
-  const devices = await socket.sendCommand({ type: 'config/device_registry/list' }, devicesSchema);
-  const { entities } = await socket.sendCommand(
-    { type: 'config/entity_registry/list_for_display' },
-    entitiesSchema,
-  );
+export async function fetchRegistry(socket: SocketClient, steps: StepRunner): Promise<Registry> {
+  const fetchList = <Result>(
+    type: AllowedCommand,
+    schema: z.ZodType<Result>,
+  ): Promise<Result | null> => steps.runOptional('registry', socket.sendCommand({ type }, schema));
+  const areas = await fetchList('config/area_registry/list', areasSchema);
+  const devices = await fetchList('config/device_registry/list', devicesSchema);
+  const entityList = await fetchList('config/entity_registry/list_for_display', entitiesSchema);
+  return {
+    rows: joinRegistryLists(areas ?? [], devices ?? [], entityList?.entities ?? []),
+    isComplete: Boolean(areas && devices && entityList),
+  };
+}
+
+function joinRegistryLists(
+  areas: z.infer<typeof areasSchema>,
+  devices: RegistryDevice[],
+  entities: RegistryEntity[],
+): RegistryRow[] {
   const roomsByAreaId = new Map<string | null, string | null>(
     areas.map((area) => [area.area_id, area.name]),
   );

@@ -51,8 +51,9 @@ function authenticateSocket(socket: WebSocket, token: string): Promise<void> {
 /** One authenticated WebSocket. It never reconnects, and closes when its signal aborts. */
 export class SocketClient {
   private readonly connection: Connection;
-  /** Rejects when the socket closes or a reply passes the size limit. */
+  /** Rejects when the socket closes, or a reply is too late or too large. */
   private readonly failure: Promise<never>;
+  private failSocket: (error: SourceError) => void = () => undefined;
 
   private constructor(
     socket: WebSocket,
@@ -60,6 +61,7 @@ export class SocketClient {
     private readonly signal: AbortSignal,
   ) {
     this.failure = new Promise((_resolve, reject) => {
+      this.failSocket = reject;
       socket.addEventListener('close', () => reject(new SourceError({ code: 'connection_lost' })));
       socket.addEventListener('message', (event: MessageEvent<string>) => {
         if (event.data.length > MAX_INPUT_BYTES)
@@ -91,14 +93,17 @@ export class SocketClient {
     reply: Promise<Reply>,
     timeoutMs = this.config.idleTimeoutMs,
   ): Promise<Reply> {
+    // A timeout ends the socket, so that later commands do not each wait for a silent host.
+    const timer = setTimeout(
+      () => this.failSocket(new SourceError({ code: 'timeout' })),
+      timeoutMs,
+    );
     try {
-      return await raceWithTimeout(
-        raceWithAbort(Promise.race([this.failure, reply]), this.signal),
-        timeoutMs,
-        () => new SourceError({ code: 'timeout' }),
-      );
+      return await raceWithAbort(Promise.race([this.failure, reply]), this.signal);
     } catch (failure) {
       throw convertFailure(failure);
+    } finally {
+      clearTimeout(timer);
     }
   }
 

@@ -82,6 +82,9 @@ export async function decodeDump(
   if (malformedCount > 0) issues.push({ code: 'nodes_malformed', count: malformedCount });
   if (rounded) issues.push({ code: 'addresses_rounded' });
   // A node that could not be read must not be taken for a removed one.
-  const isFullListing = contents.isWholeIntegration && malformedCount === 0;
-  return { records, listedKinds: isFullListing ? ['node', 'bridged'] : [], issues };
+  if (!contents.isWholeIntegration || malformedCount > 0)
+    return { records, listedKinds: [], issues };
+  // Just after the server starts, a node can have no attributes, which hides what it bridges.
+  const hasEmptyNode = records.some((record) => record.incomplete);
+  return { records, listedKinds: hasEmptyNode ? ['node'] : ['node', 'bridged'], issues };
 }

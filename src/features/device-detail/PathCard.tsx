@@ -14,7 +14,7 @@ export function PathCard({ report, device }: DeviceInReport): ReactNode {
   return (
     <Card title={device.reachable === false ? 'Last known path' : 'Path'}>
       <ProtocolPath hops={buildProtocolPath(report, device)} />
-      {route?.estimated && (
+      {route?.estimated && route.hopCount !== null && (
         <InlineMessage text="Estimated: the path ends at an unknown router that may be your border router." />
       )}
       {device.cached && <InlineMessage text={CACHED_READINGS_TEXT} />}

@@ -4,7 +4,8 @@ import { useController, type UseControllerReturn, useForm } from 'react-hook-for
 import type { SourceIssue } from '@/lib/model/source-issue';
 import type { ClientConfig } from '@/lib/sources/home-assistant/client-config';
 import { parseAddress, parseToken } from '@/lib/sources/home-assistant/credentials';
-import { readInstance, type ReadStep } from '@/lib/sources/home-assistant/read-instance';
+import { readInstance } from '@/lib/sources/home-assistant/read-instance';
+import type { ReadStep } from '@/lib/sources/home-assistant/step-runner';
 import { ADDRESS_PROBLEM_TEXTS, TOKEN_PROBLEM_TEXTS } from '@/lib/wording/home-assistant';
 import { useDiscardConfirmation } from '@/src/hooks/use-discard-confirmation';
 import { type TaskState, useTask } from '@/src/hooks/use-task';
@@ -99,7 +100,8 @@ export function useCredentialsForm(): CredentialsForm {
     setStepResults({});
     runTask((signal) =>
       readInstance(config, signal, {
-        onStep: (step, issue) => setStepResults((results) => ({ ...results, [step]: issue })),
+        onStep: (step, issue) =>
+          setStepResults((results) => ({ ...results, [step]: results[step] ?? issue })),
       }),
     );
   };

@@ -11,8 +11,14 @@ export const findControllerDown: FindingRule = (context) =>
     const ipNodeCount = deviceIds.filter((id) =>
       isWifiOrEthernet(context.devicesById.get(id)?.transport ?? null),
     ).length;
+    // Thread nodes alone point at the mesh. A source that gives no transports leaves only the controller.
+    if (
+      ipNodeCount === 0 &&
+      deviceIds.some((id) => context.devicesById.get(id)?.transport === 'thread')
+    )
+      return [];
     // The home service and the phone's Matter reads share one controller.
-    if (ipNodeCount === 0 || deviceIds.every((id) => context.explainedOutageIds.has(id))) return [];
+    if (deviceIds.every((id) => context.explainedOutageIds.has(id))) return [];
     return createFinding('controller_down', 'problem', {
       subject: source,
       affectedDeviceIds: explainOutages(context, deviceIds),

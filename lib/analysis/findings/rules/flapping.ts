@@ -1,11 +1,26 @@
 import type { Finding } from '@/lib/model/finding';
+import { indexScores } from '@/lib/model/report-index';
+import type { DeviceScore } from '@/lib/model/score';
+import { groupBy } from '@/lib/util/collections';
 
 import { THRESHOLDS } from '../../thresholds';
-import { createFinding, type FindingRule } from '../finding-context';
+import { createFinding, type FindingContext, type FindingRule } from '../finding-context';
 import { findHomeWideDrops, omitHomeWideDrops } from '../home-wide-drops';
 import { createSharedRiseLookup } from '../shared-rise';
 
 const { flappingMinDropCount } = THRESHOLDS;
+
+/** The device's bridge, if that accounts for its drops. */
+function findDroppingBridgeId(
+  context: FindingContext,
+  { deviceId, evidence }: DeviceScore,
+): string | null {
+  const bridgeId = context.devicesById.get(deviceId)?.bridgeDeviceId;
+  if (!bridgeId) return null;
+  const bridgeDropCount =
+    indexScores(context.deviceScores).get(bridgeId)?.evidence.dropTimes.length ?? 0;
+  return evidence.dropTimes.length <= bridgeDropCount ? bridgeId : null;
+}
 
 export const findFlapping: FindingRule = (context) => {
   const candidates = context.deviceScores.filter(
@@ -24,7 +39,13 @@ export const findFlapping: FindingRule = (context) => {
   );
   const findings: Finding[] = [];
   const homeWideIds: string[] = [];
+  const candidatesByCause = groupBy(
+    candidates,
+    (score) => findDroppingBridgeId(context, score) ?? score.deviceId,
+  );
   for (const { deviceId, evidence } of candidates) {
+    const causedScores = candidatesByCause.get(deviceId);
+    if (!causedScores) continue;
     const { dropTimes, detachCount } = evidence;
     const ownCount = Math.max(
       omitHomeWideDrops(context, dropTimes).length,
@@ -34,6 +55,9 @@ export const findFlapping: FindingRule = (context) => {
       findings.push(
         createFinding('flapping', 'warning', {
           culpritDeviceIds: [deviceId],
+          affectedDeviceIds: causedScores
+            .map((score) => score.deviceId)
+            .filter((id) => id !== deviceId),
           evidence: [{ kind: 'drops', dropCount: dropTimes.length, detachCount }],
         }),
       );

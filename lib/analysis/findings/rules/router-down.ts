@@ -6,11 +6,9 @@ import {
   explainOutages,
   type FindingRule,
   listUnexplainedOutages,
+  UNKNOWN_HOP_COUNT,
 } from '../finding-context';
 import { listOfflineDependents } from '../offline-dependents';
-
-/** Beyond any real hop count. */
-const UNKNOWN_HOP_COUNT = 1_000_000;
 
 export const findRouterDown: FindingRule = (context) => {
   // Among routers with no known route, one that publishes no table is where the route was lost from view.

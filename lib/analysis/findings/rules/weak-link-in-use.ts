@@ -31,9 +31,11 @@ export const findWeakLinksInUse: FindingRule = (context) => {
   const marginalLinks = new Map<string, Link>();
   groupBy(suspectLinks, (link) => findFartherEnd(context.routes, link)).forEach(
     (links, deviceId) => {
-      if (context.offlineDevices.length > 0 && isDetour(context, deviceId)) return;
       const harmfulLinks = links.filter((link) => isUnexplainedHarm(context, link));
-      if (harmfulLinks.length === 0) {
+      if (
+        harmfulLinks.length === 0 ||
+        (context.offlineDevices.length > 0 && isDetour(context, deviceId))
+      ) {
         const marginalLink = links.find(isMarginal);
         if (marginalLink) marginalLinks.set(deviceId, marginalLink);
         return;
