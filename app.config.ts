@@ -5,7 +5,7 @@ import { version } from './package.json';
 
 const APPLICATION_ID = process.env.HOPSIGHT_APPLICATION_ID || 'app.hopsight';
 const BUILD_NUMBER = Number(process.env.HOPSIGHT_BUILD_NUMBER || 1);
-const GROUND_COLOR = '#050816';
+const BACKGROUND_COLOR = '#050816';
 
 /** Private hosts of Home Assistant that `NSAllowsLocalNetworking` does not cover. */
 const PLAIN_HTTP_HOSTS = ['lan', 'home', 'home.arpa', 'internal', 'localdomain', '100.64.0.0/10'];
@@ -33,7 +33,7 @@ const config: ExpoConfig = {
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
-  backgroundColor: GROUND_COLOR,
+  backgroundColor: BACKGROUND_COLOR,
   icon: './assets/images/icon.png',
   experiments: { reactCompiler: true },
   ios: {
@@ -67,7 +67,7 @@ const config: ExpoConfig = {
     predictiveBackGestureEnabled: false,
     blockedPermissions: UNUSED_ANDROID_PERMISSIONS.map((name) => `android.permission.${name}`),
     adaptiveIcon: {
-      backgroundColor: GROUND_COLOR,
+      backgroundColor: BACKGROUND_COLOR,
       foregroundImage: './assets/images/android-icon-foreground.png',
       monochromeImage: './assets/images/android-icon-monochrome.png',
     },
@@ -75,7 +75,11 @@ const config: ExpoConfig = {
   plugins: [
     [
       'expo-splash-screen',
-      { image: './assets/images/splash-icon.png', imageWidth: 180, backgroundColor: GROUND_COLOR },
+      {
+        image: './assets/images/splash-icon.png',
+        imageWidth: 180,
+        backgroundColor: BACKGROUND_COLOR,
+      },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
     [

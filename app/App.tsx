@@ -11,7 +11,7 @@ import type { Services } from '@/lib/model/services';
 import { DialogHost } from '@/src/components/ui/DialogHost';
 import { colors } from '@/src/design-system/colors';
 import { FONT_ASSETS } from '@/src/design-system/typography';
-import { useHomeStore } from '@/src/store/home-store';
+import { getHomeStore, useHomeStore } from '@/src/store/home-store';
 import { ServicesContext, useServices } from '@/src/store/services-context';
 
 import { RootNavigator } from './navigation/RootNavigator';
@@ -21,15 +21,18 @@ void preventAutoHideAsync();
 
 function AppContent(): ReactNode {
   const [areFontsLoaded, fontError] = useFonts({ ...FONT_ASSETS, ...Feather.font });
-  const { files } = useServices();
-  const openHome = useHomeStore((state) => state.openHome);
+  const services = useServices();
   const isHomeOpen = useHomeStore((state) => state.runner !== null);
   const hasOpenError = useHomeStore((state) => state.openError !== null);
   const isReady = (areFontsLoaded || fontError !== null) && (isHomeOpen || hasOpenError);
 
-  useEffect(() => void openHome(), [openHome]);
+  useEffect(() => {
+    // Android can recreate the Activity, which mounts the tree again while the stores persist.
+    const { runner, openHome } = getHomeStore(services).getState();
+    if (!runner) void openHome();
+  }, [services]);
   // Not right after sharing, since the receiving app may still be reading the file then.
-  useEffect(() => void files.removeTemporaryFiles(), [files]);
+  useEffect(() => void services.files.removeTemporaryFiles(), [services]);
   useEffect(() => {
     if (isReady) hideSplashScreen();
   }, [isReady]);
@@ -53,5 +56,5 @@ export function App({ services }: { services: Services }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  root: { flex: 1, backgroundColor: colors.ground },
+  root: { flex: 1, backgroundColor: colors.background },
 });

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 
 import { renderWithErrorBoundary } from '@/src/components/ui/ScreenErrorBoundary';
 import { HistoryEffects } from '@/src/features/history/HistoryEffects';
+import { ScanKeepAwake } from '@/src/features/scan/ScanKeepAwake';
 import { VoiceEffects } from '@/src/features/voice/VoiceEffects';
 import { navigationRef, type RootParamList } from '@/src/navigation/routes';
 import { useSetting } from '@/src/store/settings-store';
@@ -120,6 +121,7 @@ export function RootNavigator(): ReactNode {
         />
         <Stack.Screen name="Answer" component={AnswerScreen} options={{ title: 'Quick answer' }} />
       </Stack.Navigator>
+      <ScanKeepAwake />
       <HistoryEffects />
       <VoiceEffects />
     </NavigationContainer>

@@ -9,8 +9,8 @@ export const navigationTheme: Theme = {
   colors: {
     ...DarkTheme.colors,
     primary: colors.accent,
-    background: colors.ground,
-    card: colors.ground,
+    background: colors.background,
+    card: colors.background,
     text: colors.textStrong,
     border: colors.divider,
   },

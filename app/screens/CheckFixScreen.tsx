@@ -61,7 +61,7 @@ export function CheckFixScreen({ navigation, route }: ScreenProps<'CheckFix'>): 
             icon="wifi-off"
             color={colors.unknownText}
             title="Could not tell"
-            message="No source answered. Check your connection and try again."
+            message="No source answered. Check that you are at home and that Hopsight is allowed to see it."
           />
         ))}
       {isFinished && (

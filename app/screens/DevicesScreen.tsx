@@ -1,6 +1,8 @@
 import { type ReactNode, useDeferredValue, useState } from 'react';
+import { View } from 'react-native';
 
 import { EMPTY_FILTER, filterDevices } from '@/lib/analysis/devices/filter-devices';
+import type { ScanReport } from '@/lib/model/scan';
 import { formatCount } from '@/lib/wording/format';
 import { DeviceRow } from '@/src/components/mesh/DeviceRow';
 import { NoScanState } from '@/src/components/mesh/NoScanState';
@@ -11,28 +13,20 @@ import { Screen } from '@/src/components/ui/Screen';
 import { ScreenFrame } from '@/src/components/ui/ScreenFrame';
 import { VirtualList } from '@/src/components/ui/VirtualList';
 import { DeviceFilterBar } from '@/src/features/devices/DeviceFilterBar';
-import { useReport } from '@/src/store/home-store';
+import { useHomeStore, useReport } from '@/src/store/home-store';
 
-export function DevicesScreen(): ReactNode {
-  const report = useReport();
+function DeviceList({ report }: { report: ScanReport }): ReactNode {
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const appliedFilter = useDeferredValue(filter);
-  if (!report) {
-    return (
-      <Screen title="Devices">
-        <NoScanState message="Your devices appear here after a scan, each with its score and role." />
-      </Screen>
-    );
-  }
 
   const devices = filterDevices(report, appliedFilter);
   return (
     <ScreenFrame
       title="Devices"
       action={
-        <AppText variant="detail" aria-live="polite">
-          {formatCount(devices.length, 'device')}
-        </AppText>
+        <View aria-live="polite">
+          <AppText variant="detail">{formatCount(devices.length, 'device')}</AppText>
+        </View>
       }
     >
       <DeviceFilterBar filter={filter} onChange={setFilter} />
@@ -64,4 +58,18 @@ export function DevicesScreen(): ReactNode {
       />
     </ScreenFrame>
   );
+}
+
+export function DevicesScreen(): ReactNode {
+  const report = useReport();
+  const viewedTitle = useHomeStore((state) => state.viewedScan?.title);
+  if (!report) {
+    return (
+      <Screen title="Devices">
+        <NoScanState message="Your devices appear here after a scan, each with its score and role." />
+      </Screen>
+    );
+  }
+  // The key clears the search when a snapshot or another home is opened or closed.
+  return <DeviceList key={viewedTitle} report={report} />;
 }

@@ -50,7 +50,7 @@ export function ExportScreen({ route }: ScreenProps<'Export'>): ReactNode {
           loadError ? (
             <EmptyState
               icon="alert-octagon"
-              color={colors.trouble}
+              color={colors.error}
               title="This snapshot cannot be exported"
               message={`${describeError(loadError)} Choose another scan above.`}
             />

@@ -10,6 +10,7 @@ import { AttentionCards } from '@/src/features/home/AttentionCards';
 import { HomeFigures } from '@/src/features/home/HomeFigures';
 import { LeadFinding } from '@/src/features/home/LeadFinding';
 import { MeshGradeCard } from '@/src/features/home/MeshGradeCard';
+import { OutdatedReadingsCard } from '@/src/features/home/OutdatedReadingsCard';
 import { ScanSummary } from '@/src/features/home/ScanSummary';
 import { ToolGrid } from '@/src/features/home/ToolGrid';
 import { useScanLauncher } from '@/src/features/scan/use-scan-launcher';
@@ -31,16 +32,16 @@ export function HomeScreen(): ReactNode {
     );
   }
   return (
-    // The key returns to the top when another scan is opened or closed.
     <Screen
-      key={isReadOnly ? report.scan.finishedAt : 'latest'}
+      scrollResetKey={report.scan.finishedAt}
       title="Home"
       action={!isReadOnly && <Button label="Scan" icon="refresh-cw" onPress={launchScan} />}
     >
       <ScanSummary scan={report.scan} />
+      <OutdatedReadingsCard report={report} />
       <LeadFinding report={report} />
       <HomeFigures report={report} />
-      <MeshGradeCard scan={report.scan} />
+      <MeshGradeCard report={report} />
       {listScanCaveats(report).map((caveat) => (
         <InlineMessage key={caveat} text={caveat} />
       ))}

@@ -25,7 +25,7 @@ export function MergeDeviceScreen({ navigation, route }: ScreenProps<'MergeDevic
   if (!subject) return <MissingDeviceScreen />;
 
   const { report, device } = subject;
-  const mergeWith = async (other: Device): Promise<void> => {
+  const mergeDevice = async (other: Device): Promise<void> => {
     const isConfirmed = await showDialog({
       title: 'Merge these two?',
       message: `${device.displayName} and ${other.displayName} will count as one device. You can undo this in Matching Review.`,
@@ -45,7 +45,12 @@ export function MergeDeviceScreen({ navigation, route }: ScreenProps<'MergeDevic
         data={filterDevices(report, { ...EMPTY_FILTER, query }).filter((other) => other !== device)}
         keyExtractor={(other) => other.id}
         renderItem={({ item }) => (
-          <DeviceRow outlined report={report} device={item} onPress={() => void mergeWith(item)} />
+          <DeviceRow
+            outlined
+            report={report}
+            device={item}
+            onPress={() => void mergeDevice(item)}
+          />
         )}
         ListHeaderComponent={
           <View style={layout.stack}>

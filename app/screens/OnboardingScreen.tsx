@@ -8,7 +8,7 @@ import { Card } from '@/src/components/ui/Card';
 import { ListRow } from '@/src/components/ui/ListRow';
 import { Screen } from '@/src/components/ui/Screen';
 import { spacing } from '@/src/design-system/spacing';
-import { enterHome, useScanLauncher } from '@/src/features/scan/use-scan-launcher';
+import { navigateToHome, useScanLauncher } from '@/src/features/scan/use-scan-launcher';
 import { LocalOnlyCard } from '@/src/features/settings/LocalOnlyCard';
 import { useAppNavigation } from '@/src/navigation/routes';
 import { useDialogStore } from '@/src/store/dialog-store';
@@ -71,7 +71,7 @@ export function OnboardingScreen(): ReactNode {
         <Button
           label="Skip for now"
           weight="plain"
-          onPress={() => void enterHome(services, navigation).catch(showError)}
+          onPress={() => void navigateToHome(services, navigation).catch(showError)}
         />
       </View>
     </Screen>

@@ -34,11 +34,7 @@ export function ScanProgressScreen({ navigation }: ScreenProps<'ScanProgress'>):
       bannerHidden
       title={hasFailed ? 'Scan' : 'Scanning'}
       action={
-        <Button
-          label={hasFailed ? 'Close' : 'Cancel'}
-          weight="secondary"
-          onPress={() => navigation.goBack()}
-        />
+        hasFailed && <Button label="Close" weight="secondary" onPress={() => navigation.goBack()} />
       }
     >
       {hasFailed ? (
@@ -46,6 +42,8 @@ export function ScanProgressScreen({ navigation }: ScreenProps<'ScanProgress'>):
       ) : (
         <>
           <ScanPulse deviceCount={deviceCount} />
+          {/* Not beside the title, where a double tap on Scan would hit it. */}
+          <Button label="Cancel" weight="secondary" onPress={() => navigation.goBack()} />
           {SOURCE_CHANNELS.map(
             (channel) =>
               channels[channel] && (

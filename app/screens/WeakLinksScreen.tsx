@@ -35,7 +35,7 @@ export function WeakLinksScreen(): ReactNode {
             <EmptyState
               icon="check-circle"
               title="No weak links"
-              message="Every link that your devices report is sound."
+              message="Every link that your devices report is healthy."
             />
           ) : (
             <EmptyState

@@ -12,7 +12,7 @@ export class AppDriver {
   constructor(readonly page: Page) {}
 
   /** Launches a fresh install. */
-  async launch(controls: Controls = {}): Promise<void> {
+  async launchApp(controls: Controls = {}): Promise<void> {
     await this.page.addInitScript(
       (stores) => {
         for (const [name, state] of Object.entries(stores)) {
@@ -28,9 +28,9 @@ export class AppDriver {
   }
 
   async launchAndScan(controls: Controls = {}, homeAssistantUrl?: string): Promise<void> {
-    await this.launch(controls);
+    await this.launchApp(controls);
     if (homeAssistantUrl) await this.connectHomeAssistant(homeAssistantUrl);
-    await this.press('Start first scan');
+    await this.pressButton('Start first scan');
     await this.waitForHome();
   }
 
@@ -70,7 +70,7 @@ export class AppDriver {
     return this.page.getByRole('tab', { name });
   }
 
-  async press(name: string | RegExp): Promise<void> {
+  async pressButton(name: string | RegExp): Promise<void> {
     await this.getButton(name).click();
   }
 
@@ -90,9 +90,9 @@ export class AppDriver {
     await expect(this.page.getByText('Scanning', { exact: true })).toHaveCount(0);
   }
 
-  async rescan(): Promise<void> {
+  async rescanHome(): Promise<void> {
     await this.openTab('Home');
-    await this.press('Scan');
+    await this.pressButton('Scan');
     await this.waitForHome();
   }
 
@@ -109,23 +109,23 @@ export class AppDriver {
   /** From Onboarding or Settings. */
   async openFiles(files: Parameters<FileChooser['setFiles']>[0]): Promise<void> {
     const chooser = this.page.waitForEvent('filechooser');
-    await this.press(/^Open a diagnostics file/);
+    await this.pressButton(/^Open a diagnostics file/);
     await (await chooser).setFiles(files);
   }
 
   /** From Onboarding. */
   async connectHomeAssistant(url: string): Promise<void> {
-    await this.press('Connect Home Assistant');
+    await this.pressButton('Connect Home Assistant');
     await this.getField('Address').fill(url);
     await this.getField('Token').fill(TEST_TOKEN);
-    await this.press('Save');
+    await this.pressButton('Save');
     await expect(this.getButton('Home Assistant is connected')).toBeVisible();
   }
 
   /** Presses a button that shares something, and returns the download that stands in for the share sheet. */
   async captureShare(buttonName: string | RegExp): Promise<{ name: string; bytes: Buffer }> {
     const pendingDownload = this.page.waitForEvent('download');
-    await this.press(buttonName);
+    await this.pressButton(buttonName);
     const download = await pendingDownload;
     return { name: download.suggestedFilename(), bytes: await readFile(await download.path()) };
   }

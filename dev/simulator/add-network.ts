@@ -12,7 +12,7 @@ import type { Random } from './random';
 import type { Position, SimulatedDevice, SimulatedHome, SimulatedNetwork } from './types';
 
 const MAX_ROUTER_COUNT = 32;
-const ROUTER_SHARE = 0.33;
+const ROUTER_FRACTION = 0.33;
 const MIN_ROUTER_SPACING_METERS = 4.5;
 const NETWORK_SPACING_METERS = 200;
 
@@ -50,7 +50,7 @@ function joinAsRouter(random: Random, network: SimulatedNetwork, router: Simulat
   network.routers.push(router);
 }
 
-/** A sound home routes nothing over LQI 1, so such a link is removed where it would be chosen. */
+/** A healthy home routes nothing over LQI 1, so such a link is removed where it would be chosen. */
 function removeWeakShortcuts(network: SimulatedNetwork): void {
   const costs = computeTrueCosts(network, 2);
   for (const router of network.routers) {
@@ -79,7 +79,7 @@ function addEndDevice(home: SimulatedHome, parent: SimulatedDevice, isNetworkFul
   connectRadios(random, device, parent);
 }
 
-/** Adds a sound Thread network with `deviceCount` identifiable devices. */
+/** Adds a healthy Thread network with `deviceCount` identifiable devices. */
 export function addNetwork(home: SimulatedHome, deviceCount: number): void {
   const { random } = home;
   const network: SimulatedNetwork = {
@@ -93,7 +93,7 @@ export function addNetwork(home: SimulatedHome, deviceCount: number): void {
 
   const hasForeignRouter = deviceCount >= 25;
   const routerLimit = MAX_ROUTER_COUNT - Number(hasForeignRouter);
-  const routerCount = Math.min(routerLimit, Math.ceil(deviceCount * ROUTER_SHARE));
+  const routerCount = Math.min(routerLimit, Math.ceil(deviceCount * ROUTER_FRACTION));
   for (let index = 0; index < routerCount; index++) {
     const position = index === 0 ? origin : pickRouterPosition(random, network.routers);
     const borderRouterModel = index % 9 === 0 ? BORDER_ROUTER_MODELS[index / 9] : undefined;

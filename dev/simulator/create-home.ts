@@ -8,7 +8,7 @@ import { BRIDGE_PRODUCT, BRIDGED_PRODUCT, WIFI_PRODUCTS } from './catalog';
 import { createRandom, type Random } from './random';
 import type { SimulatedFabric, SimulatedHome } from './types';
 
-const WIFI_SHARE = 0.1;
+const WIFI_FRACTION = 0.1;
 const MAX_DEVICES_PER_NETWORK = 230;
 const BRIDGED_DEVICE_COUNT = 3;
 const MIN_DEVICE_COUNT_FOR_BRIDGE = 30;
@@ -49,7 +49,7 @@ function addBridge(home: SimulatedHome): void {
   }
 }
 
-/** Builds a sound home. The same options always give the same home. */
+/** Builds a healthy home. The same options always give the same home. */
 export function createSimulatedHome(options: HomeOptions): SimulatedHome {
   const { deviceCount } = options;
   const random = createRandom(options.seed);
@@ -65,7 +65,7 @@ export function createSimulatedHome(options: HomeOptions): SimulatedHome {
   };
 
   const hasBridge = deviceCount >= MIN_DEVICE_COUNT_FOR_BRIDGE;
-  const wifiCount = Math.round(deviceCount * WIFI_SHARE);
+  const wifiCount = Math.round(deviceCount * WIFI_FRACTION);
   const threadCount = deviceCount - wifiCount - (hasBridge ? BRIDGED_DEVICE_COUNT + 1 : 0);
   const networkCount = Math.ceil(threadCount / MAX_DEVICES_PER_NETWORK);
   for (let index = 0; index < networkCount; index++) {

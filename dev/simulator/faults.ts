@@ -27,7 +27,7 @@ export interface InjectedFault {
 }
 
 interface FaultDefinition {
-  /** Whether the fault can be planted on this device. */
+  /** Whether the fault can be injected on this device. */
   isCandidate: (device: SimulatedDevice) => boolean;
   /** Mutates the home, and returns the culprits when they are not just `device`. */
   apply: (home: SimulatedHome, device: SimulatedDevice) => SimulatedDevice[] | void;
@@ -49,7 +49,7 @@ function setOffline(devices: SimulatedDevice[]): void {
   for (const device of devices) device.online = false;
 }
 
-/** Takes a router off the air, with its children and every router that it alone connected. */
+/** Sets a router offline, with its children and every router that it alone connected. */
 function unplugRouter(home: SimulatedHome, router: SimulatedDevice): void {
   const network = router.network as SimulatedNetwork;
   const connectedBefore = computeTrueCosts(network);
@@ -177,16 +177,20 @@ const FAULTS: Record<FaultKind, FaultDefinition> = {
   leftover_pairing: {
     isCandidate: (device) => device.role === 'wifi' && device.serialNumber !== null,
     apply: (home, device) => {
-      const twin = addDevice(home, 'wifi', device.product, device);
-      Object.assign(twin, { name: device.name, serialNumber: device.serialNumber, online: false });
+      const duplicate = addDevice(home, 'wifi', device.product, device);
+      Object.assign(duplicate, {
+        name: device.name,
+        serialNumber: device.serialNumber,
+        online: false,
+      });
     },
   },
 };
 
 /**
- * Plants a fault on a random online device that shares no parent link with `earlierFaults`.
+ * Injects a fault on a random online device that shares no parent link with `earlierFaults`.
  * Returns null when the home has no such device. `border_router_down` and `rebooting` show only
- * against an earlier scan of the sound home.
+ * against an earlier scan of the healthy home.
  */
 export function injectFault(
   home: SimulatedHome,

@@ -78,7 +78,7 @@ export function buildThreadCluster(
     14: device.detachCount,
     21: device.detachCount - 1,
     22: device.txTotalCount,
-    // Clear-channel failures pass 10 % on sound real routers.
+    // Clear-channel failures pass 10 % on healthy real routers.
     36: Math.round(device.txTotalCount * 0.01 * (device.nodeId % 16)),
     38: device.txBusyChannelCount,
     62: [],

@@ -4,7 +4,7 @@ import type { VoiceSummary } from '@/lib/model/voice-summary';
 import { raceWithAbort, waitForDelay } from '@/lib/util/cancellation';
 import { createAssistantServices } from '@/src/platform/assistant';
 
-import { createLyingReply, createTruthfulReply } from './canned-replies';
+import { createUngroundedReply, createGroundedReply } from './canned-replies';
 import { assistantControls } from '../controls/assistant-controls';
 import { homeControls } from '../controls/home-controls';
 
@@ -15,9 +15,9 @@ const CANNED_ENGINE: AssistantEngine = {
     await waitForDelay(latencyMs, signal);
     switch (behavior) {
       case 'truthful':
-        return createTruthfulReply(prompt);
+        return createGroundedReply(prompt);
       case 'lying':
-        return createLyingReply(prompt);
+        return createUngroundedReply(prompt);
       case 'hanging':
         return raceWithAbort(new Promise<never>(() => undefined), signal);
       case 'failing':

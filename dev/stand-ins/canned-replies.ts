@@ -25,15 +25,15 @@ function shortenSection([summary = '', ...items]: string[], index: number): stri
 }
 
 /** Repeats the start of the prompt's facts, and cites the devices in it. */
-export function createTruthfulReply(prompt: string): AssistantReply {
+export function createGroundedReply(prompt: string): AssistantReply {
   const text = parseMainSections(prompt).flatMap(shortenSection).join('\n');
   return { text, citedDeviceIds: listUnique(text.match(/(?<=\[)d\d+(?=\])/g) ?? []) };
 }
 
 /** Invents a device and a figure. */
-export function createLyingReply(prompt: string): AssistantReply {
+export function createUngroundedReply(prompt: string): AssistantReply {
   return {
     text: 'Aquarium Pump is your weakest device, at −123 dBm.',
-    citedDeviceIds: createTruthfulReply(prompt).citedDeviceIds,
+    citedDeviceIds: createGroundedReply(prompt).citedDeviceIds,
   };
 }

@@ -15,7 +15,7 @@ import { groupBy } from '@/lib/util/collections';
 const LAMP_KEYS = { extAddress: '5ec7a91b3d20f684', serialNumber: 'LM7K2Q94', vendorId: 0x7a01 };
 const PLUG_KEYS = { extAddress: '92b04e6dc815a73f', serialNumber: 'PL3X8R51', vendorId: 0x7a02 };
 
-const FAINT_PLUG_ROW: NeighborRow = {
+const LOW_RSSI_PLUG_ROW: NeighborRow = {
   extAddress: PLUG_KEYS.extAddress,
   rloc16: 0x0800,
   role: 'router',
@@ -72,7 +72,7 @@ const RECORD_SETS = {
   weak_neighbor: [
     seedRecord('matter', 'Desk Lamp', {
       rawKeys: LAMP_KEYS,
-      thread: buildRouterDiagnostics({ neighbors: [FAINT_PLUG_ROW] }),
+      thread: buildRouterDiagnostics({ neighbors: [LOW_RSSI_PLUG_ROW] }),
     }),
     seedRecord('matter', 'Hall Plug', { rawKeys: PLUG_KEYS, thread: buildRouterDiagnostics({}) }),
   ],

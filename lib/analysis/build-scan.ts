@@ -1,7 +1,6 @@
 import type { CertificationList } from '@/lib/model/certification';
-import { EMPTY_DECISIONS, type HomeDecisions } from '@/lib/model/decisions';
+import { EMPTY_DECISIONS } from '@/lib/model/decisions';
 import { SOURCE_BY_CHANNEL, SOURCE_KINDS, type SourceKind } from '@/lib/model/record';
-import { indexRecords } from '@/lib/model/report-index';
 import type { SourceOutcome, SourceStatus } from '@/lib/model/source';
 import type { Timestamp } from '@/lib/model/time';
 import type { Checkpoint } from '@/lib/util/checkpoint';
@@ -75,32 +74,4 @@ export async function buildScan(input: ScanInput, checkpoint: Checkpoint): Promi
   memory.availabilityEnd = availabilityHistory?.end ?? memory.availabilityEnd;
   if (previous) report.changeEvents = buildChangeEvents(previous, report, memory);
   return result;
-}
-
-/** Analyses the latest scan again under other decisions. It adds no observation and no event. */
-export async function applyDecisions(
-  previous: HomeState,
-  decisions: HomeDecisions,
-  certifications: CertificationList,
-  checkpoint: Checkpoint,
-): Promise<HomeState> {
-  const { scan, sourceRecords, changeEvents } = previous.report;
-  const previousById = indexRecords(sourceRecords);
-  const context = { now: scan.finishedAt, previousById, availabilityHistory: null };
-  const { state } = await analyzeRecords(
-    {
-      records: sourceRecords.map((record) => ({ ...record })),
-      previousById,
-      previous,
-      decisions,
-      header: scan,
-      certifications,
-      incremental: true,
-      // A device that a split has just created starts its history from the latest scan.
-      getHistory: (profile, history) => history ?? updateDeviceHistory(profile, undefined, context),
-    },
-    checkpoint,
-  );
-  state.report.changeEvents = changeEvents;
-  return state;
 }

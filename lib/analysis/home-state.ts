@@ -12,7 +12,7 @@ export interface HomeMemory {
   scanCount: number;
   assignedDeviceCount: number;
   matches: RecordMatch[];
-  /** Source and serial key of nodes that were reachable together, and so are no twins. */
+  /** Source and serial key of nodes that were reachable together, and so are no duplicates. */
   concurrentKeys: string[];
   histories: DeviceHistory[];
   linkMemory: LinkMemory;

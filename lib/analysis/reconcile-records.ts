@@ -88,7 +88,7 @@ function indexByContinuityKey(records: readonly SourceRecord[]): Map<string, Sou
 }
 
 /** What becomes of a stored record that no source reported. Null removes it. */
-function carryOver(
+function retainUnreportedRecord(
   record: SourceRecord,
   listedScopes: string[],
   now: Timestamp,
@@ -98,8 +98,8 @@ function carryOver(
   }
   const absentMs = now - record.listedAt;
   if (record.kind === 'border_router') {
-    const isRetired = record.reachable === false && absentMs > THRESHOLDS.borderRouterRetentionMs;
-    return isRetired ? null : { ...record, reachable: false, stale: false };
+    const isExpired = record.reachable === false && absentMs > THRESHOLDS.borderRouterRetentionMs;
+    return isExpired ? null : { ...record, reachable: false, stale: false };
   }
   // One short browse can miss an announcement.
   if (record.kind === 'announcement' && absentMs <= THRESHOLDS.announcementRetentionMs) {
@@ -141,7 +141,7 @@ export function reconcileRecords(
 
   const listedScopes = listListedScopes(outcomes);
   absentRecords.forEach((stored) => {
-    const record = carryOver(stored, listedScopes, now);
+    const record = retainUnreportedRecord(stored, listedScopes, now);
     if (!record) return;
     previousById.set(record.id, stored);
     records.push(record);

@@ -17,16 +17,17 @@ export const THRESHOLDS = {
   weakFrameErrorRate: 0.1,
   weakLqi: 1,
   harmfulMessageErrorRate: 0.1,
-  doubtfulRssiDifference: 30,
+  maxRssiDeviation: 30,
 
   nameAndModelConfidence: 0.6,
   nameOnlyConfidence: 0.4,
 
+  outdatedAfterMs: DAY_MS,
   notSeenAfterMs: 3 * DAY_MS,
   announcementRetentionMs: 3 * DAY_MS,
   borderRouterRetentionMs: 30 * DAY_MS,
 
-  restartShare: 0.8,
+  restartFraction: 0.8,
   restartMinDeviceCount: 3,
   restartSpreadMs: MINUTE_MS,
   restartMaxDurationMs: 10 * MINUTE_MS,

@@ -47,7 +47,7 @@ function createFactsContent({ plainFacts }: AssistantContext): MessageContent {
   };
 }
 
-/** The model is not asked about a device that does not exist, since it tends to play along. */
+/** The model is not asked about a device that does not exist, since it tends to hallucinate one. */
 function createUnmatchedContent(context: AssistantContext, query: Query): MessageContent {
   const content = createFactsContent(context);
   const notice = describeUnmatchedPhrases(query.unmatchedPhrases, query.deviceIds.length > 0);
@@ -89,7 +89,7 @@ async function generateContent(
         usesHomeData: true,
         citedDeviceIds: check.deviceIds,
         factsText: facts.text,
-        hasCutList: context.hasCutList,
+        hasTruncatedList: context.hasTruncatedList,
       };
     }
   } catch (error) {

@@ -4,7 +4,7 @@ import { HOUR_MS, type Timestamp } from '@/lib/model/time';
 
 const MAX_SCAN_AGE_MS = 6 * HOUR_MS;
 
-/** Someone who has only opened files has not met the system's permission prompts yet. */
+/** File-only use has not triggered the system's permission prompts yet. */
 function hasReadLiveSource({ scan, sourceRecords }: ScanReport): boolean {
   return [...scan.sourceStatuses, ...sourceRecords].some(({ channel }) => channel !== 'file');
 }

@@ -35,7 +35,7 @@ export function getFitCamera(bounds: Rect, viewport: Size): Camera {
   return fitBounds(bounds, viewport, FIT_MARGIN);
 }
 
-/** Shows the highlighted nodes, centred on the start of the lit path if there is one. */
+/** Shows the highlighted nodes, centred on the start of the highlighted path if there is one. */
 export function getSceneCamera(scene: MapScene, viewport: Size): Camera {
   const { layout, highlightedIndexes, pathIndexes } = scene;
   const fitCamera = getFitCamera(layout.bounds, viewport);

@@ -12,7 +12,7 @@ export interface MapScene extends Pick<MapGraph, 'nodes' | 'edges' | 'islands'> 
   layout: MapLayout;
   /** When any node is highlighted, all others are dimmed. */
   highlightedIndexes: ReadonlySet<number>;
-  /** The lit path, from the focused device to its border router. */
+  /** The highlighted path, from the focused device to its border router. */
   pathIndexes: number[];
 }
 

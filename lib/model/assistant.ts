@@ -33,7 +33,7 @@ export interface MessageContent {
   /** The facts behind a reply that the model worded. */
   factsText?: string;
   /** The model saw only the start of a list. */
-  hasCutList?: boolean;
+  hasTruncatedList?: boolean;
   fallbackReason?: FallbackReason;
 }
 

@@ -70,7 +70,7 @@ export const findingEvidenceSchema = z.discriminatedUnion('kind', [
   }),
   z.object({ kind: z.literal('network'), memberDeviceId: deviceId, deviceCount: count }),
   z.object({ kind: z.literal('fabric_slots'), usedCount: count, supportedCount: count }),
-  z.object({ kind: z.literal('dead_twin'), source }),
+  z.object({ kind: z.literal('unreachable_duplicate'), source }),
   z.object({ kind: z.literal('sole_path'), routerCount: count, isOnlyBorderRouter: z.boolean() }),
 ]);
 

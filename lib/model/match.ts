@@ -17,7 +17,7 @@ export interface SourceRecord extends ObservedRecord {
   unmatchedReason: UnmatchedReason | null;
   /** Records that may be the same device. */
   candidateRecordIds: string[];
-  /** The dead twin of a node that was paired again. */
+  /** The unreachable duplicate of a node that was paired again. */
   leftover: boolean;
   /** Carried over from an earlier scan, because its source did not report it in this one. */
   stale: boolean;

@@ -1,5 +1,5 @@
 import type { ObservedRecord, RecordKind, SourceChannel } from './record';
-import type { SourceIssue } from './source-issue';
+import type { SourceIssue, SourceIssueCode } from './source-issue';
 import type { TimeRange, Timestamp } from './time';
 
 export interface Outage {
@@ -63,6 +63,14 @@ export interface SourceStatus {
   answered: boolean;
   recordCount: number;
   issues: SourceIssue[];
+}
+
+export function hasIssue(statuses: readonly SourceStatus[], code: SourceIssueCode): boolean {
+  return statuses.some(({ issues }) => issues.some((issue) => issue.code === code));
+}
+
+export function hasCredentialIssue(statuses: readonly SourceStatus[]): boolean {
+  return hasIssue(statuses, 'token_rejected') || hasIssue(statuses, 'token_missing');
 }
 
 export interface SourceOutcome {

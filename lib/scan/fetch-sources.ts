@@ -86,9 +86,9 @@ export async function fetchSources(
     const outcome = await (source === discoverySource && discovery
       ? discovery
       : fetchOutcome(source));
-    const isDoubtful =
+    const isLocationDependent =
       source.channel !== 'home_assistant' && previous && dependsOnLocation(outcome, previous);
-    return isDoubtful && !(await isAtHome()) ? awayOutcome : outcome;
+    return isLocationDependent && !(await isAtHome()) ? awayOutcome : outcome;
   };
 
   const outcomes = request.sources.map(async (source) => {

@@ -1,8 +1,11 @@
 import pLimit from 'p-limit';
 
-import { applyDecisions, buildScan } from '@/lib/analysis/build-scan';
+import { buildScan } from '@/lib/analysis/build-scan';
 import type { HomeState } from '@/lib/analysis/home-state';
+import { applyDecisions, removeRecords } from '@/lib/analysis/revise-scan';
+import type { CertificationList } from '@/lib/model/certification';
 import type { HomeDecisions } from '@/lib/model/decisions';
+import type { SourceRecord } from '@/lib/model/match';
 import type { ScanReport } from '@/lib/model/scan';
 import type { Services } from '@/lib/model/services';
 import type { SourceOutcome, SourceStatus } from '@/lib/model/source';
@@ -143,20 +146,28 @@ export class ScanRunner {
     });
   }
 
-  /** Applies and stores changed decisions. Does nothing before the first scan. */
-  updateDecisions(update: (decisions: HomeDecisions) => Partial<HomeDecisions>): Promise<void> {
+  /** Replaces and stores the latest scan. Does nothing before the first one. */
+  private reviseState(
+    revise: (previous: HomeState, certifications: CertificationList) => Promise<HomeState>,
+  ): Promise<void> {
     return this.runExclusively(async () => {
-      const previous = this.currentState;
-      if (!previous) return;
-      const decisions = { ...previous.decisions, ...update(previous.decisions) };
-      const state = await applyDecisions(
-        previous,
-        decisions,
-        await this.services.loadCertifications(),
-        createCheckpoint(),
-      );
+      if (!this.currentState) return;
+      const state = await revise(this.currentState, await this.services.loadCertifications());
       await saveHomeState(this.documents, state);
       this.currentState = state;
     });
+  }
+
+  updateDecisions(update: (decisions: HomeDecisions) => Partial<HomeDecisions>): Promise<void> {
+    return this.reviseState((previous, certifications) => {
+      const decisions = { ...previous.decisions, ...update(previous.decisions) };
+      return applyDecisions(previous, decisions, certifications, createCheckpoint());
+    });
+  }
+
+  forgetRecords(isForgotten: (record: SourceRecord) => boolean): Promise<void> {
+    return this.reviseState((previous, certifications) =>
+      removeRecords(previous, isForgotten, certifications, createCheckpoint()),
+    );
   }
 }

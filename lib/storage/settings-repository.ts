@@ -11,6 +11,8 @@ const settingsSchema: z.ZodType<Settings> = z.object({
   localOnly: z.boolean(),
   haUrl: z.string().nullable(),
   hasHaToken: z.boolean(),
+  haTokenRejected: z.boolean(),
+  haHomeId: z.string(),
   digestReminder: z.boolean(),
   entitlement: z.enum(ENTITLEMENTS),
   hasEverSubscribed: z.boolean(),
@@ -18,6 +20,7 @@ const settingsSchema: z.ZodType<Settings> = z.object({
   autoScan: z.boolean(),
   onboardingComplete: z.boolean(),
   selectedHomeId: z.string().nullable(),
+  selectedHomeName: z.string().nullable(),
   firstSelectedHomeId: z.string().nullable(),
 });
 

@@ -9,6 +9,7 @@ import type { AnswerTopic } from '@/lib/model/voice-summary';
 import { describeChange } from './changes';
 import { formatDeviceNames } from './device-names';
 import { formatCount } from './format';
+import { listCoverageCaveats } from './scan-coverage';
 
 const MAX_SPOKEN_CHANGE_COUNT = 3;
 
@@ -109,6 +110,9 @@ const DESCRIBERS: Record<AnswerTopic, (report: ScanReport) => string> = {
 
 /** The answer that Siri speaks and the Answer screen shows. Each adds the scan's age itself. */
 export function describeAnswer(report: ScanReport, topic: AnswerTopic): string {
-  const caveat = report.scan.status === 'partial' ? ' The scan was partial.' : '';
-  return DESCRIBERS[topic](report) + caveat;
+  return [
+    DESCRIBERS[topic](report),
+    ...(report.scan.status === 'partial' ? ['The scan was partial.'] : []),
+    ...(report.scan.homeScore === null ? [] : listCoverageCaveats(report)),
+  ].join(' ');
 }

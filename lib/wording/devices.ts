@@ -50,7 +50,12 @@ export function describeStabilityEvidence(evidence: ScoreEvidence): string[] {
   if (dropTimes.length > 0) lines.push(`Dropped out ${formatTimes(dropTimes.length)} in 7 days`);
   if (roleChangeCount > 0)
     lines.push(`Changed Thread role ${formatTimes(roleChangeCount)} in 7 days`);
-  if (lines.length === 0) lines.push('No drops or role changes seen in 7 days');
+  if (lines.length === 0)
+    lines.push(
+      observations.includes(true)
+        ? 'No drops or role changes seen in 7 days'
+        : 'Offline throughout, so no drop was counted',
+    );
   if (rebootCount > 0) lines.push(`Restarted ${formatTimes(rebootCount)}, by its own count`);
   if (detachCount > 0) lines.push(`Lost the mesh ${formatTimes(detachCount)}, by its own count`);
   if (parentChangeCount > 0)
@@ -87,7 +92,7 @@ export function describeCertificationEvidence(
     case 'not_listed':
       return `No entry in the Matter ledger of ${listDate}, which does not mean that it is uncertified`;
     case 'no_product_id':
-      return 'Reports no Matter product id to look up';
+      return 'No source gave a Matter product id to look up';
     case 'no_list':
       return 'This build of Hopsight has no certification list';
   }

@@ -26,7 +26,7 @@ const INFERRED_KINDS: FindingEvidence['kind'][] = [
   'dependents_unreachable',
   'partition_ids_may_be_old',
   'route_estimated',
-  'dead_twin',
+  'unreachable_duplicate',
   'sole_path',
 ];
 
@@ -38,12 +38,11 @@ function describeLink(report: ScanReport, evidence: EvidenceOfKind<'link'>): str
     avgRssi !== null && formatRssi(avgRssi),
     lqi !== null && `link quality ${lqi} of 3`,
   ].filter(Boolean);
-  const clauses = [
-    `hears ${getDeviceName(report, evidence.toDeviceId)} at ${readings.join(', ') || 'an unknown strength'}`,
-    ...(lqiOut === 1 ? ['is heard back at only 1 of 3'] : []),
-    ...(messageErrorRate ? [`loses ${formatPercent(messageErrorRate)} of its messages to it`] : []),
-  ];
-  return `${getDeviceName(report, evidence.fromDeviceId)} ${clauses.join('; it ')}.`;
+  return [
+    `${getDeviceName(report, evidence.fromDeviceId)} hears ${getDeviceName(report, evidence.toDeviceId)} at ${readings.join(', ') || 'an unknown strength'}.`,
+    ...(lqiOut === 1 ? ['The other direction rates only 1 of 3.'] : []),
+    ...(messageErrorRate ? [`${formatPercent(messageErrorRate)} of its messages are lost.`] : []),
+  ].join(' ');
 }
 
 function describeReboots({
@@ -55,9 +54,7 @@ function describeReboots({
     sharedRebootCount > 0
       ? `, while most mains devices did so ${formatTimes(sharedRebootCount)}`
       : '';
-  const reason = bootReason
-    ? ` It puts the last one down to ${BOOT_REASON_LABELS[bootReason]}.`
-    : '';
+  const reason = bootReason ? ` The last restart followed ${BOOT_REASON_LABELS[bootReason]}.` : '';
   return `It restarted ${formatTimes(rebootCount)} in 7 days${comparison}.${reason}`;
 }
 
@@ -80,7 +77,7 @@ function describeFact(report: ScanReport, evidence: FindingEvidence): string {
       return `All ${evidence.nodeCount} Matter devices are unreachable at once${evidence.ipNodeCount > 0 ? `, ${evidence.ipNodeCount} of them on Wi-Fi or Ethernet` : ''}.`;
     case 'thread_nodes_unreachable':
       return evidence.reachableIpNodeCount > 0
-        ? `All ${evidence.nodeCount} Thread devices on the network are unreachable, but not ${formatCount(evidence.reachableIpNodeCount, 'device')} on Wi-Fi or Ethernet.`
+        ? `All ${evidence.nodeCount} Thread devices on the network are unreachable. On Wi-Fi or Ethernet, ${formatCount(evidence.reachableIpNodeCount, 'device still answers', 'devices still answer')}.`
         : `All ${evidence.nodeCount} Thread devices on the network are unreachable at once.`;
     case 'not_announced':
       return evidence.remainingBorderRouterCount === 0
@@ -124,7 +121,7 @@ function describeFact(report: ScanReport, evidence: FindingEvidence): string {
       return describeNetwork(report, evidence);
     case 'fabric_slots':
       return `${evidence.usedCount} of ${evidence.supportedCount} pairing slots are used.`;
-    case 'dead_twin':
+    case 'unreachable_duplicate':
       return `${capitalizeFirst(CONTROLLER_NAMES[evidence.source])} lists a second, unreachable device with the same serial number.`;
     case 'sole_path':
       return `${formatCount(evidence.routerCount, 'router has', 'routers have')} no other known way to the rest of your home.`;

@@ -2,7 +2,7 @@ import type { FixVerdict } from '@/lib/analysis/compare/check-fix';
 import type { Finding, FindingKind } from '@/lib/model/finding';
 import type { FindingEvidence } from '@/lib/model/finding-evidence';
 import type { SourceKind } from '@/lib/model/record';
-import { indexRoutes } from '@/lib/model/report-index';
+import { indexDevices, indexRoutes } from '@/lib/model/report-index';
 import type { ScanReport } from '@/lib/model/scan';
 
 import { formatDeviceNames, getDeviceName, getDeviceNameWithRoom } from './device-names';
@@ -48,8 +48,12 @@ function describeWeakLink({ report, finding, name, nameWithRoom }: Subject): Fin
     };
   }
   const nextHopId = indexRoutes(report.routes).get(culpritDeviceIds[0] ?? '')?.nextHopDeviceId;
-  const nextHop = nextHopId ? getDeviceNameWithRoom(report, nextHopId) : 'its nearest router';
-  const remedy = `a mains-powered Thread device, such as a smart plug, between ${nameWithRoom} and ${nextHop}.`;
+  // The owner cannot find a router that has no name.
+  const place =
+    nextHopId && !indexDevices(report.devices).get(nextHopId)?.unidentified
+      ? `between ${nameWithRoom} and ${getDeviceNameWithRoom(report, nextHopId)}`
+      : `near ${nameWithRoom}, towards the middle of your home`;
+  const remedy = `a mains-powered Thread device, such as a smart plug, ${place}.`;
   return finding.severity === 'problem'
     ? { title: `${name} has a poor connection`, action: `Put ${remedy}` }
     : { title: `${name} connects over a faint signal`, action: `If it turns slow, put ${remedy}` };
@@ -80,10 +84,13 @@ const DESCRIBERS: Record<FindingKind, (subject: Subject) => FindingText> = {
   }),
   thread_unreachable: ({ finding }) => {
     const source = findEvidence(finding, 'thread_nodes_unreachable')?.source ?? 'home';
-    const host = source === 'home_assistant' ? 'Home Assistant' : 'this phone';
+    const remedy =
+      source === 'home_assistant'
+        ? 'Check that Home Assistant has IPv6 turned on and is on the same network as your border router.'
+        : 'Put this phone on the same network as your border router, with no VPN, so that IPv6 gets through.';
     return {
       title: `${capitalizeFirst(CONTROLLER_NAMES[source])} has no way into your Thread network`,
-      action: `Check that ${host} has IPv6 turned on and is on the same network as your border router. Do not reset your devices.`,
+      action: `${remedy} Do not reset your devices.`,
     };
   },
   split_network: ({ finding, nameWithRoom, affectedCount }) =>
@@ -157,7 +164,7 @@ const DESCRIBERS: Record<FindingKind, (subject: Subject) => FindingText> = {
   }),
   leftover_pairing: ({ finding, name }) => ({
     title: `${name} has a leftover pairing`,
-    action: `Delete the old, unreachable entry for ${name} in ${findEvidence(finding, 'dead_twin')?.source === 'home_assistant' ? 'Home Assistant' : 'the Home app'}.`,
+    action: `Delete the old, unreachable entry for ${name} in ${findEvidence(finding, 'unreachable_duplicate')?.source === 'home_assistant' ? 'Home Assistant' : 'the Home app'}.`,
   }),
   single_point_of_failure: ({ report, finding, name, nameWithRoom }) =>
     findEvidence(finding, 'sole_path')?.isOnlyBorderRouter
@@ -183,6 +190,16 @@ export function describeFinding(report: ScanReport, finding: Finding): FindingTe
   });
 }
 
+/** Why a device that answers still needs attention. */
+export const CULPRIT_LABELS: Partial<Record<FindingKind, string>> = {
+  split_network: 'Split off',
+  dropping_together: 'Keeps dropping out',
+  rebooting: 'Keeps restarting',
+  interference: 'Interference',
+  weak_link_in_use: 'Poor connection',
+  flapping: 'Keeps dropping out',
+};
+
 export const FIX_VERDICT_TEXTS: Record<FixVerdict, { title: string; detail: string }> = {
   fixed: { title: 'Fixed', detail: 'The new readings no longer show this finding.' },
   better: { title: 'Better', detail: 'The readings improved, but the finding is not fully gone.' },
@@ -198,6 +215,6 @@ export const FIX_VERDICT_TEXTS: Record<FixVerdict, { title: string; detail: stri
   not_refreshed: {
     title: 'Could not tell',
     detail:
-      'No fresh reading came from these devices, only cached ones. Re-interview them in Home Assistant, or check again later.',
+      'No fresh reading came from these devices, only cached ones. Re-interview them in Home Assistant and check again. If you use a diagnostics file, open a new one.',
   },
 };

@@ -11,11 +11,12 @@ import { describeFinding } from './findings';
 import { formatCount, formatDateTime, formatList, joinDetails, NOT_MEASURED } from './format';
 import { SOURCE_LABELS } from './labels';
 import { getNetworkName, listScanCaveats } from './mesh';
+import { listCoverageCaveats } from './scan-coverage';
 import { describeSourceIssues } from './sources';
 
 const MAX_AFFECTED_NAME_COUNT = 10;
 
-/** Problems lead, since a mesh with a dead device can still earn an A. */
+/** Problems lead, since a mesh with an unreachable device can still earn an A. */
 export function describeVerdict(report: ScanReport): string {
   const [firstProblem, ...otherProblems] = report.findings.filter(
     ({ severity }) => severity === 'problem',
@@ -89,6 +90,7 @@ export function listReportNotes(report: ScanReport, anonymized: boolean): string
     `${status === 'partial' ? 'Partial scan' : 'Scan'} of ${formatDateTime(finishedAt)}.`,
     `Read from: ${formatList(sourceLabels, Infinity)}.`,
     ...report.networks.map(describeNetworkChannel),
+    ...listCoverageCaveats(report),
     ...listScanCaveats(report),
     ...describeSourceIssues(sourceStatuses),
     ...(anonymized ? ['Anonymized: names are replaced, and rooms are left out.'] : []),

@@ -29,7 +29,7 @@ export const GLOSSARY = {
   partition: {
     term: 'Partition',
     definition:
-      'A group of Thread devices that can all reach each other. A sound network is one partition. Two mean that it has split, usually across a gap in coverage, which grades F.',
+      'A group of Thread devices that can all reach each other. A healthy network is one partition. Two mean that it has split, usually across a gap in coverage, which grades F.',
   },
   rssi: {
     term: 'RSSI',

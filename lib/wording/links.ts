@@ -1,4 +1,4 @@
-import { hasDoubtfulRssi, type SignalLevel } from '@/lib/analysis/topology/link-quality';
+import { hasInconsistentRssi, type SignalLevel } from '@/lib/analysis/topology/link-quality';
 import { buildProtocolPath, type HopMedium } from '@/lib/analysis/topology/protocol-path';
 import {
   listCurrentDependentIds,
@@ -55,7 +55,7 @@ export function describeLinkMetrics(metrics: LinkMetrics): string {
     frameErrorRate !== null && `${formatPercent(frameErrorRate)} frame errors`,
     messageErrorRate !== null && `${formatPercent(messageErrorRate)} messages lost`,
     lastRssi !== null &&
-      hasDoubtfulRssi(metrics) &&
+      hasInconsistentRssi(metrics) &&
       `doubtful average, last reading ${formatRssi(lastRssi)}`,
   ]);
 }
@@ -72,6 +72,11 @@ export function describeWeakLinkSuggestion(
   }
   if (fartherDeviceId === null) return 'No route uses this link, so there is nothing to do.';
   const nearerId = fartherDeviceId === link.fromDeviceId ? link.toDeviceId : link.fromDeviceId;
+  const knownIds = [fartherDeviceId, nearerId].filter(
+    (id) => !indexDevices(report.devices).get(id)?.unidentified,
+  );
+  if (knownIds.length === 1)
+    return `Add a mains-powered Thread device near ${formatDeviceNames(report, knownIds)}.`;
   return `Add a mains-powered Thread device between ${getDeviceName(report, fartherDeviceId)} and ${getDeviceName(report, nearerId)}, or move them closer.`;
 }
 

@@ -1,4 +1,5 @@
 import { findWorstSubGrade } from '@/lib/analysis/scoring/mesh-grades';
+import { listIdentifiedDevices } from '@/lib/model/device';
 import type { Grade, SubGradeKey } from '@/lib/model/grade';
 import type { MeshGrades, RouteCertainty, ScanReport } from '@/lib/model/scan';
 import { type ThreadNetwork, UNKNOWN_NETWORK_ID } from '@/lib/model/topology';
@@ -36,6 +37,16 @@ export function describeMeshWeakness({ meshGrade, subGrades }: MeshGrades): stri
   const worst = findWorstSubGrade(subGrades);
   if (!meshGrade || !worst) return 'No reachable device shared enough Thread data for a grade.';
   return worst.grade === 'A' ? 'Everything that was measured earns an A.' : WEAKNESSES[worst.key];
+}
+
+/** Null unless offline Thread devices, which the grade leaves out, make it look too good. */
+export function describeGradeExclusion({ scan, devices }: ScanReport): string | null {
+  const offlineCount = listIdentifiedDevices(devices).filter(
+    (device) => device.reachable === false && device.transport === 'thread',
+  ).length;
+  return scan.meshGrade && offlineCount > 0
+    ? `${formatCount(offlineCount, 'offline device is', 'offline devices are')} not in this grade.`
+    : null;
 }
 
 /** The caveat on a sub-grade that rests on possible border routers, or null. */
@@ -88,7 +99,7 @@ export function listScanCaveats({ scan, devices, networks }: ScanReport): string
   }
   if (scan.measurements.routeCertainty !== 'measured') {
     caveats.push(
-      'A border router could not be found in the link tables, so unknown routers stand in for it.',
+      'Hopsight cannot tell which router is your border router, so paths are estimates.',
     );
   }
   const staleCount = networks.reduce(
@@ -97,7 +108,7 @@ export function listScanCaveats({ scan, devices, networks }: ScanReport): string
   );
   if (staleCount > 0) {
     caveats.push(
-      `The cached partition id of ${formatCount(staleCount, 'end device')} looks out of date and was set aside.`,
+      `An old partition reading from ${formatCount(staleCount, 'device')} was not counted as a split.`,
     );
   }
   return caveats;

@@ -6,7 +6,7 @@ import { listUnique } from '@/lib/util/collections';
 
 import { formatCount } from './format';
 
-/** Who does the reaching, for use inside a sentence. */
+/** A source's name, for use inside a sentence. */
 export const CONTROLLER_NAMES: Record<SourceKind, string> = {
   home: 'Apple Home',
   matter: 'this phone',
@@ -20,6 +20,10 @@ export const SOURCE_STATE_LABELS: Record<SourceState, string> = {
   not_allowed: 'Not allowed',
   skipped: 'Skipped',
 };
+
+export function describeSourceState({ channel, state, answered }: SourceStatus): string {
+  return channel === 'file' && !answered ? 'Not opened' : SOURCE_STATE_LABELS[state];
+}
 
 interface IssueParts {
   file: string;
@@ -71,7 +75,7 @@ const ISSUE_TEXTS: Record<SourceIssueCode, string | ((parts: IssueParts) => stri
     'Hopsight does not send your token over plain HTTP to a public address. Use https://.',
   timeout: 'Home Assistant did not answer within 8 seconds.',
   connection_failed:
-    'Could not connect to Home Assistant. Check the address and its port (often :8123), or try its IP address.',
+    'Could not connect to Home Assistant. Check the address and its port (often :8123), or try its IP address. An iPhone must also allow Hopsight on the local network.',
   connection_lost: 'The connection to Home Assistant dropped before its reply was complete.',
   http_status: ({ statusCode }) =>
     `Home Assistant refused with status ${statusCode}.${STATUS_HINTS.get(statusCode) ?? ''}`,

@@ -24,6 +24,9 @@ function describeIncidents(before: ScanReport, after: ScanReport): DeviceSentenc
 /** What a round of Watch caught, given the scan that it saved and the one before. */
 export function describeWatchRound(before: ScanReport, after: ScanReport): DeviceSentence[] {
   const { reroutes, newFindings, resolvedFindings } = compareReports(before, after);
+  const hasLostSource = before.scan.sourcesOk.some(
+    (source) => !after.scan.sourcesOk.includes(source),
+  );
   return [
     ...buildFeedEntries([buildChangeRow(after)]).map((entry) => ({
       text: describeFeedEntry(after, entry).title,
@@ -34,7 +37,8 @@ export function describeWatchRound(before: ScanReport, after: ScanReport): Devic
       ...sentence,
       detail: 'New finding',
     })),
-    ...describeFindings(before, resolvedFindings).map((sentence) => ({
+    // A source that has just failed takes its findings with it, which resolves nothing.
+    ...describeFindings(before, hasLostSource ? [] : resolvedFindings).map((sentence) => ({
       ...sentence,
       text: `No longer found: ${sentence.text}`,
     })),

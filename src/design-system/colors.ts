@@ -17,8 +17,8 @@ const GREEN = '#00D084';
 const AMBER = '#F59E0B';
 
 export const colors = {
-  ground: '#050816',
-  groundMiddle: '#080F20',
+  background: '#050816',
+  backgroundMiddle: '#080F20',
   raised: '#0E162B',
   scrim: applyOpacity('#000000', 0.65),
   card: applyOpacity(WHITE, 0.035),
@@ -33,7 +33,7 @@ export const colors = {
   onAccent: '#03120C',
   information: '#4FC3F7',
   caution: AMBER,
-  trouble: '#FF4D5E',
+  error: '#FF4D5E',
   unknown: '#64748B',
   unknownText: '#94A3B8',
 
@@ -47,7 +47,7 @@ const GRADE_COLORS: Record<Grade, string> = {
   B: colors.information,
   C: '#FACC15',
   D: colors.caution,
-  F: colors.trouble,
+  F: colors.error,
 };
 
 export function getGradeColor(grade: Grade | null | undefined): string {
@@ -55,7 +55,7 @@ export function getGradeColor(grade: Grade | null | undefined): string {
 }
 
 export const SEVERITY_COLORS: Record<Severity, string> = {
-  problem: colors.trouble,
+  problem: colors.error,
   warning: colors.caution,
   note: colors.information,
 };
@@ -64,6 +64,6 @@ export const SIGNAL_COLORS: Record<SignalLevel, string> = {
   strong: colors.accent,
   good: colors.information,
   fair: colors.caution,
-  weak: colors.trouble,
+  weak: colors.error,
   unknown: colors.unknownText,
 };

@@ -32,7 +32,7 @@ export function createAssistantServices(
   bridge: AssistantBridge | null,
 ): Pick<Services, 'assistant' | 'voiceSummary'> {
   if (!bridge) return { assistant: UNSUPPORTED_ENGINE, voiceSummary: null };
-  // A write that is under way must not land after a later removal.
+  // A pending write must not complete after a later removal.
   const enqueue = pLimit(1);
   return {
     assistant: createEngine(bridge),

@@ -15,7 +15,7 @@ import { SUBSCRIPTION_PRODUCT_ID, SUPPORT_EMAIL } from './build-settings';
 import { loadCertifications } from './certifications';
 import { cryptoAccess } from './crypto';
 import { files } from './files';
-import { createForegroundDiscovery } from './foreground-discovery';
+import { createForegroundDiscovery, createForegroundFetch } from './local-network-prompt';
 import { createReminders } from './reminders';
 import { keyValueStore, secretStore } from './storage';
 import { system } from './system';
@@ -31,7 +31,7 @@ export function createPlatformServices(): Services {
     clock: { now: () => Date.now() },
     ...createPhoneServices(homeModule, createForegroundDiscovery(discoveryModule)),
     ...createAssistantServices(assistantModule),
-    network: { fetch, createWebSocket: (url) => new WebSocket(url) },
+    network: { fetch: createForegroundFetch(fetch), createWebSocket: (url) => new WebSocket(url) },
     loadCertifications,
     billing: createBilling(billingModule, SUBSCRIPTION_PRODUCT_ID),
     keyValueStore,

@@ -1,4 +1,6 @@
 import type { Services } from '@/lib/model/services';
+import { getStorageHomeId } from '@/lib/model/settings';
+import type { SourceStatus } from '@/lib/model/source';
 import { SourceError } from '@/lib/model/source-issue';
 import { type ClientConfig, DEFAULT_TIMINGS } from '@/lib/sources/home-assistant/client-config';
 import type { Credentials } from '@/lib/sources/home-assistant/credentials';
@@ -23,7 +25,25 @@ export async function saveCredentials(
   { url, token }: Credentials,
 ): Promise<void> {
   await saveToken(services.secretStore, { url, token });
-  await getSettingsStore(services).getState().updateSettings({ haUrl: url, hasHaToken: true });
+  const { settings, updateSettings } = getSettingsStore(services).getState();
+  await updateSettings({
+    haUrl: url,
+    hasHaToken: true,
+    haTokenRejected: false,
+    haHomeId: getStorageHomeId(settings),
+  });
+}
+
+/** Remembers whether Home Assistant accepted the token. Never rejects. */
+export async function recordLoginResult(
+  services: Services,
+  { answered, issues }: SourceStatus,
+): Promise<void> {
+  const { settings, updateSettings } = getSettingsStore(services).getState();
+  const haTokenRejected = issues.some(({ code }) => code === 'token_rejected');
+  if ((haTokenRejected || answered) && haTokenRejected !== settings.haTokenRejected) {
+    await updateSettings({ haTokenRejected }).catch(() => undefined);
+  }
 }
 
 export async function removeCredentials(services: Services): Promise<void> {

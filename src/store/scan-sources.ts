@@ -1,4 +1,5 @@
 import type { Services } from '@/lib/model/services';
+import { getActiveHaUrl } from '@/lib/model/settings';
 import type { HomeSource, SourceOutcome } from '@/lib/model/source';
 import { getSourceIssue } from '@/lib/model/source-issue';
 import { createUnansweredOutcome } from '@/lib/scan/source-outcome';
@@ -6,7 +7,12 @@ import { createHomeAssistantSource } from '@/lib/sources/home-assistant/home-ass
 import { assertNotAborted, CancelledError, raceWithAbort } from '@/lib/util/cancellation';
 
 import { loadClientConfig } from './home-assistant-config';
-import { askForHome, selectHome } from './home-selection';
+import {
+  askForHome,
+  confirmAtSelectedHome,
+  isFirstScanOfFurtherHome,
+  selectHome,
+} from './home-selection';
 import { getSettingsStore } from './settings-store';
 
 export interface ScanSources {
@@ -23,9 +29,9 @@ async function prepareHomeService(
   if (!(await raceWithAbort(homeAccess.requestPermission(), signal))) return 'denied';
   if (getSettingsStore(services).getState().settings.selectedHomeId === null) {
     const homes = await raceWithAbort(homeAccess.listHomes(), signal);
-    const homeId = homes.length > 1 ? await askForHome(services, homes) : homes[0]?.id;
-    if (homeId === null) throw new CancelledError();
-    if (homeId) await selectHome(services, homeId);
+    const home = homes.length > 1 ? await askForHome(services, homes) : homes[0];
+    if (home === null) throw new CancelledError();
+    if (home) await selectHome(services, home);
   }
   return 'ready';
 }
@@ -33,6 +39,7 @@ async function prepareHomeService(
 /** The sources of the next scan. Null when home permission is denied and no other source is set up. */
 export async function prepareScanSources(
   services: Services,
+  { isUserInitiated }: { isUserInitiated: boolean },
   signal: AbortSignal,
 ): Promise<ScanSources | null> {
   // A home service that fails here fails again as a source, which leaves the others running.
@@ -41,7 +48,9 @@ export async function prepareScanSources(
     return 'ready';
   });
   assertNotAborted(signal);
-  const { haUrl, localOnly } = getSettingsStore(services).getState().settings;
+  const { settings } = getSettingsStore(services).getState();
+  const { localOnly, haTokenRejected } = settings;
+  const haUrl = getActiveHaUrl(settings);
   let sources = [...services.phoneSources];
   const omittedOutcomes: SourceOutcome[] = [];
 
@@ -53,8 +62,18 @@ export async function prepareScanSources(
     omittedOutcomes.push(createUnansweredOutcome('home'));
   }
 
+  if (
+    isFirstScanOfFurtherHome(services) &&
+    !(isUserInitiated && (await confirmAtSelectedHome(services)))
+  ) {
+    sources = sources.filter((source) => source.channel !== 'discovery');
+    omittedOutcomes.push(createUnansweredOutcome('discovery', { code: 'away_from_home' }));
+  }
+
   if (haUrl !== null && localOnly) {
     omittedOutcomes.push(createUnansweredOutcome('home_assistant', { code: 'local_only' }));
+  } else if (haUrl !== null && haTokenRejected && !isUserInitiated) {
+    omittedOutcomes.push(createUnansweredOutcome('home_assistant', { code: 'token_rejected' }));
   } else if (haUrl !== null) {
     try {
       sources.push(createHomeAssistantSource(await loadClientConfig(services, haUrl)));

@@ -7,6 +7,7 @@ import { CancelledError } from '@/lib/util/cancellation';
 
 import { defineStore } from './define-store';
 import { getDialogStore } from './dialog-store';
+import { recordLoginResult } from './home-assistant-config';
 import { getHomeStore } from './home-store';
 import { prepareScanSources } from './scan-sources';
 import { getSettingsStore } from './settings-store';
@@ -53,7 +54,7 @@ export const [getScanStore, useScanStore] = defineStore<ScanStoreState>(
 
     const getRunner = (): ScanRunner => {
       const { runner } = homeStore.getState();
-      if (!runner) throw new Error('A scan was started before the stored home was opened');
+      if (!runner) throw new Error('Cannot start a scan: runner=null');
       return runner;
     };
 
@@ -74,7 +75,8 @@ export const [getScanStore, useScanStore] = defineStore<ScanStoreState>(
         })) === true;
 
     const runScan = async (trigger: ScanTrigger, signal: AbortSignal): Promise<ScanOutcome> => {
-      const prepared = await prepareScanSources(services, signal);
+      const isUserInitiated = trigger === 'manual' || trigger === 'recheck';
+      const prepared = await prepareScanSources(services, { isUserInitiated }, signal);
       if (!prepared) return { type: 'permission_denied' };
       prepared.sources.forEach(({ channel }) => setChannel(channel, {}));
       prepared.omittedOutcomes.forEach(({ status }) => setChannel(status.channel, { status }));
@@ -92,15 +94,18 @@ export const [getScanStore, useScanStore] = defineStore<ScanStoreState>(
             skipSleepyDevices: trigger === 'watch',
             saveOnlyChanges: trigger === 'watch',
             refreshLinkTables: trigger === 'recheck',
-            confirmAtHome:
-              trigger === 'manual' || trigger === 'recheck' ? confirmAtHome : undefined,
+            confirmAtHome: isUserInitiated ? confirmAtHome : undefined,
             wasInterrupted: () => wasInBackground,
             onProgress: (channel, progress) => !signal.aborted && setChannel(channel, { progress }),
             onStatus: (status) => setChannel(status.channel, { status }),
           },
           signal,
         )
-        .finally(() => subscription.remove());
+        .finally(async () => {
+          subscription.remove();
+          const status = get().channels.home_assistant?.status;
+          if (status) await recordLoginResult(services, status);
+        });
     };
 
     const trackTask = (

@@ -13,7 +13,7 @@ interface SettingsState {
   /** Follows `settings.localOnly`. */
   gate: LocalOnlyGate;
   restoreSettings: () => Promise<void>;
-  /** Applies the change at once, and takes it back if it cannot be saved. */
+  /** Applies `change` optimistically, and rolls back if the save fails. */
   updateSettings: (change: Partial<Settings>) => Promise<void>;
 }
 

@@ -22,25 +22,25 @@ async function scanBeforeAndAfter(description: string, offline: string[]) {
 }
 
 describe('outages', () => {
-  it('blames the controller when Wi-Fi nodes are unreachable too', async () => {
+  it('reports the controller when Wi-Fi nodes are unreachable too', async () => {
     expect(
       await listFindings('problem', 'Hub-A A-Sensor Wifi', { offline: ['A', 'Sensor', 'Wifi'] }),
     ).toMatchObject([{ kind: 'controller_down', culprits: [] }]);
   });
 
-  it('blames the route into the mesh when only Thread nodes are unreachable', async () => {
+  it('reports the route into the mesh when only Thread nodes are unreachable', async () => {
     expect(
       await listFindings('problem', 'Hub-A Hub-B A-Sensor Wifi', { offline: ['A', 'B', 'Sensor'] }),
     ).toMatchObject([{ kind: 'thread_unreachable', culprits: [] }]);
   });
 
-  it('blames a chain of dead routers on the one nearest the border router', async () => {
+  it('attributes a chain of unreachable routers to the one nearest the border router', async () => {
     expect(
       await listFindings('problem', 'Hub-Z Z-B B-Sensor Hub-C', { offline: ['Z', 'B', 'Sensor'] }),
     ).toMatchObject([{ kind: 'router_down', culprits: ['Z'], affected: ['B', 'Sensor'] }]);
   });
 
-  it("finds the head of a chain although the dead routers' route rows have LqiOut 0", async () => {
+  it("finds the head of a chain although the unreachable routers' route rows have LqiOut 0", async () => {
     const rows = { 'Z>Hub': { lqiOut: 0 }, 'B>Z': { lqiOut: 0 } };
     expect(
       await listFindings('problem', 'Hub-Z Z-B B-Sensor Hub-C', {
@@ -50,7 +50,7 @@ describe('outages', () => {
     ).toMatchObject([{ culprits: ['Z'] }]);
   });
 
-  it('blames a vanished hidden border router while a visible one remains', async () => {
+  it('reports a vanished hidden border router while a visible one remains', async () => {
     const scans = await scanBeforeAndAfter('Hub1 Unknown-A A-Sensor Hub2-B', [
       'Hub1',
       'A',
@@ -66,7 +66,7 @@ describe('outages', () => {
     expect(scans.listFindings('problem')).toMatchObject([{ affected: ['A'] }, { affected: ['B'] }]);
   });
 
-  it("remembers a dead device's parent once no table shows it", async () => {
+  it("remembers an unreachable device's parent once no table shows it", async () => {
     const scans = await scanRecords(buildMesh('Hub1-Sensor Hub2-A'));
     await scans.runScan(createAnswer(buildMesh('Sensor Hub2-A', { offline: ['Sensor'] })));
     expect(scans.listFindings('problem')).toMatchObject([
@@ -74,20 +74,20 @@ describe('outages', () => {
     ]);
   });
 
-  it('blames the controller when it reaches no node and gives no transports', async () => {
+  it('reports the controller when it reaches no node and gives no transports', async () => {
     const scans = await scanRecords(
       ['A', 'B', 'C'].map((name) => createNode('home_assistant', name, { reachable: false })),
     );
     expect(scans.listFindings('problem')).toMatchObject([{ kind: 'controller_down' }]);
   });
 
-  it('calls a dead router with no dead dependents just offline', async () => {
+  it('calls an unreachable router with no unreachable dependents just offline', async () => {
     expect(await listFindings('problem', 'Hub-A Hub-B', { offline: ['A'] })).toMatchObject([
       { kind: 'device_offline', culprits: ['A'] },
     ]);
   });
 
-  it('blames a vanished border router for the devices lost with it', async () => {
+  it('reports a vanished border router for the devices lost with it', async () => {
     const scans = await scanBeforeAndAfter('Hub1-Sensor Hub1-A Hub2-A', ['Hub1', 'Sensor']);
     expect(scans.listFindings('problem')).toMatchObject([
       { kind: 'border_router_down', culprits: ['Hub1'], affected: ['Sensor'] },
@@ -99,7 +99,7 @@ describe('outages', () => {
     expect(scans.listFindings('border_router_down')).toMatchObject([{ severity: 'warning' }]);
   });
 
-  it('does not report the weak detour around a dead router as a second problem', async () => {
+  it('does not report the weak detour around an unreachable router as a second problem', async () => {
     expect(
       await listFindings('problem', 'Hub-A A-B Hub-B:1 A-Sensor', { offline: ['A', 'Sensor'] }),
     ).toMatchObject([{ kind: 'router_down' }]);
@@ -166,7 +166,7 @@ describe('links', () => {
     ).toMatchObject([{ kind: 'interference', culprits: ['A'] }]);
   });
 
-  it('blames a harmful link on the end farther from the border router', async () => {
+  it('attributes a harmful link to the end farther from the border router', async () => {
     expect(await listFindings('problem', 'Hub-A A-B:1 B-Sensor')).toMatchObject([
       { kind: 'weak_link_in_use', culprits: ['B'], affected: ['Sensor'] },
     ]);
@@ -237,7 +237,7 @@ describe('a dismissed finding', () => {
 describe.each([false, true])(
   'a simulated home with hiddenBorderRouter=%s',
   (hiddenBorderRouter) => {
-    it.each(FAULT_KINDS)('has its planted %s named', async (kind) => {
+    it.each(FAULT_KINDS)('has its injected %s named', async (kind) => {
       const { report, faults } = await diagnoseHome({
         seed: 11,
         deviceCount: 36,
@@ -249,7 +249,7 @@ describe.each([false, true])(
       ).toHaveLength(1);
     });
 
-    it('shows no problem when it is sound', async () => {
+    it('shows no problem when it is healthy', async () => {
       const { report } = await diagnoseHome({
         seed: 12,
         deviceCount: 120,

@@ -148,25 +148,25 @@ describe('matching by name', () => {
 });
 
 describe('a device that was paired again', () => {
-  const createTwins = (isOldReachable: boolean, isNewReachable: boolean) => [
+  const createDuplicateNodes = (isOldReachable: boolean, isNewReachable: boolean) => [
     createNode('home_assistant', 'Old', { rawKeys: SERIAL, reachable: isOldReachable }),
     createNode('home_assistant', 'New', { rawKeys: SERIAL, reachable: isNewReachable }),
   ];
 
   it('is one device with the state of the live node', async () => {
-    const { report } = await scanRecords(createTwins(false, true));
+    const { report } = await scanRecords(createDuplicateNodes(false, true));
     expect(report.devices).toMatchObject([{ displayName: 'New', reachable: true }]);
   });
 
   it('stays one device when the live node goes offline', async () => {
-    const scans = await scanRecords(createTwins(false, true));
-    await scans.runScan(createAnswer(createTwins(false, false)));
+    const scans = await scanRecords(createDuplicateNodes(false, true));
+    await scans.runScan(createAnswer(createDuplicateNodes(false, false)));
     expect(scans.report.devices).toMatchObject([{ displayName: 'New', reachable: false }]);
   });
 
   it('is two devices if the nodes were ever reachable together', async () => {
-    const scans = await scanRecords(createTwins(true, true));
-    await scans.runScan(createAnswer(createTwins(false, true)));
+    const scans = await scanRecords(createDuplicateNodes(true, true));
+    await scans.runScan(createAnswer(createDuplicateNodes(false, true)));
     expect(scans.report.devices).toHaveLength(2);
   });
 
@@ -182,7 +182,7 @@ describe('a device that was paired again', () => {
   });
 
   it('keeps its history when the old node is replaced', async () => {
-    const [oldNode, newNode] = createTwins(true, true);
+    const [oldNode, newNode] = createDuplicateNodes(true, true);
     const scans = await scanRecords([oldNode]);
     await scans.runScan(createAnswer([newNode]));
     expect(scans.getScore('New').evidence.observations).toEqual([true, true]);
@@ -222,9 +222,11 @@ describe('decisions', () => {
   });
 
   it('takes records that are kept separate out of the review', async () => {
-    const namesake = { ...light, userName: 'Lamp' };
-    const scans = await scanRecords([lamp], [namesake]);
-    await scans.updateDecisions({ matches: [createDecision('separate', [lamp], [namesake])] });
+    const sameNameRecord = { ...light, userName: 'Lamp' };
+    const scans = await scanRecords([lamp], [sameNameRecord]);
+    await scans.updateDecisions({
+      matches: [createDecision('separate', [lamp], [sameNameRecord])],
+    });
     expect(listReviewItems(scans.report.sourceRecords)).toEqual([]);
   });
 

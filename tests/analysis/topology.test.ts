@@ -111,7 +111,7 @@ describe('unidentified nodes', () => {
 });
 
 describe('router labels', () => {
-  async function scanWithTie() {
+  async function scanWithAssociation() {
     const scans = await scanRecords(buildMesh('Hub Unknown1-A Unknown1-B'));
     const neighborDeviceIds = listReporterIds(scans.report, `u-${getAddress('Unknown1')}`);
     const label = {
@@ -125,7 +125,7 @@ describe('router labels', () => {
   }
 
   it('turns estimated routes into measured ones', async () => {
-    const scans = await scanWithTie();
+    const scans = await scanWithAssociation();
     expect(scans.getRoute('A')).toMatchObject({
       borderRouterDeviceId: scans.getDevice('Hub').id,
       estimated: false,
@@ -133,7 +133,7 @@ describe('router labels', () => {
   });
 
   it('proposes the tie again, for the router with the same neighbours, after an address change', async () => {
-    const scans = await scanWithTie();
+    const scans = await scanWithAssociation();
     await scans.runScan(createAnswer(buildMesh('Hub Unknown2-A Unknown2-B Unknown3-B')));
     const proposals = scans.report.devices
       .filter((device) => device.unidentified)

@@ -67,7 +67,7 @@ describe('availability history', () => {
 describe('findings from drops', () => {
   const outages = [60, 40, 20].map((hours) => createOutage(hours, 30));
 
-  it('blames a router that drops with its dependents three times, and nobody else', async () => {
+  it('reports a router that drops with its dependents three times, and nobody else', async () => {
     const scans = await scanWithHistory(['Plug', 'Sensor1', 'Sensor2'], outages);
     expect([...scans.listFindings('problem'), ...scans.listFindings('flapping')]).toMatchObject([
       { kind: 'dropping_together', culprits: ['Plug'], affected: ['Sensor1', 'Sensor2'] },

@@ -1,6 +1,6 @@
 import { afterEach, beforeAll, expect, it, vi } from 'vitest';
 
-import { createLyingReply, createTruthfulReply } from '@/dev/stand-ins/canned-replies';
+import { createUngroundedReply, createGroundedReply } from '@/dev/stand-ins/canned-replies';
 import { answerQuestion, REPLY_TIMEOUT_MS } from '@/lib/assistant/answer-question';
 import { CancelledError } from '@/lib/util/cancellation';
 
@@ -57,14 +57,14 @@ it('says that a device does not exist without asking the model', async () => {
 });
 
 it('shows a true reply with its devices', async () => {
-  const content = await askEngine(createEngine(createTruthfulReply), 'What is offline?');
+  const content = await askEngine(createEngine(createGroundedReply), 'What is offline?');
   expect(content.fallbackReason).toBeUndefined();
   expect(content.citedDeviceIds).toContain(home.devices.offline.id);
 });
 
 it('shows the plain facts in place of a false reply', async () => {
-  const { factsText } = await askEngine(createEngine(createTruthfulReply), 'What is offline?');
-  expect(await askEngine(createEngine(createLyingReply), 'What is offline?')).toMatchObject({
+  const { factsText } = await askEngine(createEngine(createGroundedReply), 'What is offline?');
+  expect(await askEngine(createEngine(createUngroundedReply), 'What is offline?')).toMatchObject({
     text: factsText,
     fallbackReason: 'rejected',
   });

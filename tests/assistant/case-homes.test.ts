@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { describe, expect, it } from 'vitest';
 
-import { createTruthfulReply } from '@/dev/stand-ins/canned-replies';
+import { createGroundedReply } from '@/dev/stand-ins/canned-replies';
 import { answerQuestion } from '@/lib/assistant/answer-question';
 
 import { createSignal, importContents } from '../support/runner';
@@ -13,7 +13,7 @@ import {
   SHARED_DIR,
 } from '../support/shared-data';
 
-const ENGINE = { generateReply: async ({ prompt }) => createTruthfulReply(prompt) };
+const ENGINE = { generateReply: async ({ prompt }) => createGroundedReply(prompt) };
 
 /** The names of the devices about which a question gets no model reply that cites them. */
 async function listUnansweredNames(paths) {

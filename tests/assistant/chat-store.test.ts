@@ -1,6 +1,6 @@
 import { beforeAll, expect, it } from 'vitest';
 
-import { createTruthfulReply } from '@/dev/stand-ins/canned-replies';
+import { createGroundedReply } from '@/dev/stand-ins/canned-replies';
 import { getChatStore, MAX_MESSAGE_COUNT } from '@/src/features/assistant/chat-store';
 import { getHomeStore } from '@/src/store/home-store';
 
@@ -13,7 +13,7 @@ beforeAll(async () => {
 
 function createChat() {
   const services = {
-    assistant: { generateReply: async ({ prompt }) => createTruthfulReply(prompt) },
+    assistant: { generateReply: async ({ prompt }) => createGroundedReply(prompt) },
   };
   const homeStore = getHomeStore(services);
   homeStore.setState({ runner: {}, latestReport: home.report });

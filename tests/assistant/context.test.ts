@@ -44,15 +44,18 @@ it.each([0, 1, 3, 200])(
 );
 
 it('says how many items a cut list leaves out', () => {
-  const { request, hasCutList } = buildQuestionContext(largeHome.report, 'list all my devices');
+  const { request, hasTruncatedList } = buildQuestionContext(
+    largeHome.report,
+    'list all my devices',
+  );
   const [factsBlock] = request.prompt.split('\n\n');
   const listedCount = factsBlock.match(/^• /gm).length;
-  expect(hasCutList).toBe(true);
+  expect(hasTruncatedList).toBe(true);
   expect(factsBlock).toContain(`The list is cut: ${1000 - listedCount} more not shown.`);
 });
 
 it('reports no cut for a list that fits', () => {
-  expect(buildQuestionContext(home.report, 'what is offline').hasCutList).toBe(false);
+  expect(buildQuestionContext(home.report, 'what is offline').hasTruncatedList).toBe(false);
 });
 
 it('keeps a name that imitates the prompt inside its quotes', () => {

@@ -6,32 +6,32 @@ import { buildContext } from '@/lib/assistant/context/build-context';
 import { interpretQuestion } from '@/lib/assistant/question/interpret-question';
 import { indexRoutes } from '@/lib/model/report-index';
 
-/** The second scan of a home with seven planted faults, and the devices that questions refer to. */
+/** The second scan of a home with seven injected faults, and the devices that questions refer to. */
 export async function scanFaultyHome(deviceCount: number, seed = 7) {
   const home = createSimulatedHome({ seed, deviceCount });
   const faults = [];
-  const plantFault = (kind) => {
+  const addFault = (kind) => {
     const fault = injectFault(home, kind, faults);
     faults.push(fault);
     return fault.culprits[0].name;
   };
 
   // Only a first scan reads availability history.
-  const flapping = plantFault('flapping');
+  const flapping = addFault('flapping');
   const firstState = await scanSimulatedHome(home);
   const culpritNames = {
     flapping,
-    downRouter: plantFault('router_down'),
-    weak: plantFault('weak_link_in_use'),
-    offline: plantFault('device_offline'),
-    rebooting: plantFault('rebooting'),
-    interfered: plantFault('interference'),
-    fullSlots: plantFault('fabric_table_full'),
+    downRouter: addFault('router_down'),
+    weak: addFault('weak_link_in_use'),
+    offline: addFault('device_offline'),
+    rebooting: addFault('rebooting'),
+    interfered: addFault('interference'),
+    fullSlots: addFault('fabric_table_full'),
   };
   const state = await scanSimulatedHome(home, firstState);
   const { report } = state;
 
-  const soundDevices = report.devices.filter(
+  const healthyDevices = report.devices.filter(
     (device) =>
       device.reachable &&
       indexRoutes(report.routes).get(device.id)?.hopCount > 0 &&
@@ -44,8 +44,8 @@ export async function scanFaultyHome(deviceCount: number, seed = 7) {
         report.devices.find((device) => device.displayName === name),
       ]),
     ),
-    sensor: soundDevices.find((device) => device.battery),
-    router: soundDevices.find((device) => listCurrentDependentIds(report, device.id).length > 0),
+    sensor: healthyDevices.find((device) => device.battery),
+    router: healthyDevices.find((device) => listCurrentDependentIds(report, device.id).length > 0),
     hub: report.devices.find((device) => device.isBorderRouter),
   };
   return { state, report, firstReport: firstState.report, devices };

@@ -21,7 +21,8 @@ const DEVICES = [
   ['Лампа', null, 'light'],
 ].map(([name, room, category]) => ({ ...createBlankDevice(name, name, 0), room, category }));
 
-const interpret = (question, devices = DEVICES) => interpretQuestion({ devices }, question, null);
+const interpretText = (question, devices = DEVICES) =>
+  interpretQuestion({ devices }, question, null);
 
 it.each([
   ['ignores case', 'is HALL LAMP ok', ['Hall Lamp']],
@@ -42,7 +43,7 @@ it.each([
   ['finds two subjects', 'compare bedside and ceiling', ['Bedside', 'Ceiling']],
   ['takes no device from an indefinite phrase', 'would another plug help', []],
 ])('%s', (_title, question, expectedIds) => {
-  expect(interpret(question).deviceIds).toEqual(expectedIds);
+  expect(interpretText(question).deviceIds).toEqual(expectedIds);
 });
 
 it.each([
@@ -50,20 +51,20 @@ it.each([
   ['is the kitchen lamp offline', 'kitchen lamp'],
   ['is hall lamp 3 offline', 'hall lamp 3'],
 ])('reports that no device fits "%s"', (question, expectedPhrase) => {
-  expect(interpret(question).unmatchedPhrases).toEqual([expectedPhrase]);
+  expect(interpretText(question).unmatchedPhrases).toEqual([expectedPhrase]);
 });
 
 it.each(['Lamp', 'Best Price', 'Dr. Light (2)', 'Window', 'Car', "Mia's lamp"])(
   'understands its own suggested question about a device named %s',
   (name) => {
     const devices = [createBlankDevice('d1', name, 0), createBlankDevice('d2', 'Hall Plug', 0)];
-    expect(interpret(formatDeviceQuestion(name, true), devices).deviceIds).toEqual(['d1']);
+    expect(interpretText(formatDeviceQuestion(name, true), devices).deviceIds).toEqual(['d1']);
   },
 );
 
 it.each(['Battery', '7', '💡'])('does not refuse its suggestion for a device named %s', (name) => {
   const devices = [createBlankDevice('d1', name, 0)];
-  expect(interpret(formatDeviceQuestion(name, true), devices).topics).toContain('offline');
+  expect(interpretText(formatDeviceQuestion(name, true), devices).topics).toContain('offline');
 });
 
 let home;

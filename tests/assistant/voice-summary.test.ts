@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { beforeAll, describe, expect, it, vi } from 'vitest';
 
 import { SIMULATED_CERTIFICATIONS } from '@/dev/stand-ins/certifications';
-import { applyDecisions } from '@/lib/analysis/build-scan';
+import { applyDecisions } from '@/lib/analysis/revise-scan';
 import { buildVoiceSummary } from '@/lib/assistant/voice-summary';
 import { createCheckpoint } from '@/lib/util/checkpoint';
 import { SIRI_PHRASES } from '@/lib/wording/answers';

@@ -1,11 +1,11 @@
 import { DAY_MS } from '@/lib/model/time';
 
-import { createScenarioControls, DEAD_ROUTER, LAMP } from './support/default-home';
+import { createScenarioControls, OFFLINE_ROUTER, LAMP } from './support/default-home';
 import { expect, test } from './support/fixtures';
 
 test('acceptance 1: a fresh install shows "No scan yet" and zero devices', async ({ app }) => {
-  await app.launch();
-  await app.press('Skip for now');
+  await app.launchApp();
+  await app.pressButton('Skip for now');
   await expect(app.getText('No scan yet')).toBeVisible();
   await expect(app.getButton('Devices: 0')).toBeVisible();
 });
@@ -14,13 +14,13 @@ test('acceptance 2: denied permission shows the explanation and saves no scan', 
   app,
   page,
 }) => {
-  await app.launch({ home: { homePermission: false } });
-  await app.press('Start first scan');
+  await app.launchApp({ home: { homePermission: false } });
+  await app.pressButton('Start first scan');
   await expect(app.getText('Hopsight cannot see your home')).toBeVisible();
   await expect(app.getButton('Open Settings')).toBeVisible();
 
   await page.reload();
-  await app.press('Skip for now');
+  await app.pressButton('Skip for now');
   await expect(app.getText('No scan yet')).toBeVisible();
 });
 
@@ -41,7 +41,7 @@ test('acceptance 4: records that share only a name are two devices, both in Matc
 }) => {
   await app.launchAndScan({ home: { phoneData: 'same_name' } });
   await expect(app.getButton('Devices: 2')).toBeVisible();
-  await app.press(/^Matching Review/);
+  await app.pressButton(/^Matching Review/);
   await expect(app.getByTestId('review-record')).toHaveText([
     /Apple HomeDesk Lamp/,
     /Home AssistantDesk Lamp/,
@@ -50,7 +50,7 @@ test('acceptance 4: records that share only a name are two devices, both in Matc
 
 test('acceptance 5: a neighbour at -90 dBm is in Weak Links with its RSSI', async ({ app }) => {
   await app.launchAndScan({ home: { phoneData: 'weak_neighbor' } });
-  await app.press(/^Weak Links/);
+  await app.pressButton(/^Weak Links/);
   await expect(app.getByTestId('weak-link')).toContainText('Desk Lamp → Hall Plug−90 dBm');
 });
 
@@ -79,7 +79,7 @@ test('acceptance 10: a scan in Local-only mode makes no Home Assistant request',
   );
 
   await app.getSwitch('Local-only mode').click();
-  await app.rescan();
+  await app.rescanHome();
   await expect(app.getByTestId('scan-summary')).toContainText('Local-only mode is on');
   expect(takeHomeAssistantUrls()).toEqual([]);
 });
@@ -92,11 +92,11 @@ test('acceptance 12: a device seen in the latest scan is absent from "Not seen r
     ...createScenarioControls(['router_down']),
     clockOffsetMs: 4 * DAY_MS,
   });
-  await app.rescan();
-  await expect(app.getByTestId('not-seen-recently')).toContainText(DEAD_ROUTER.name);
+  await app.rescanHome();
+  await expect(app.getByTestId('not-seen-recently')).toContainText(OFFLINE_ROUTER.name);
   await expect(app.getByTestId('not-seen-recently')).not.toContainText(LAMP.name);
 
   await app.setControls('home', createScenarioControls([]));
-  await app.rescan();
+  await app.rescanHome();
   await expect(app.getByTestId('not-seen-recently')).toHaveCount(0);
 });

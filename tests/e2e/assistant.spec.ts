@@ -4,7 +4,7 @@ import { buildScenarioHome, DEFAULT_SCENARIO } from '@/dev/simulator/scenario';
 import { REPLY_TIMEOUT_MS } from '@/lib/assistant/answer-question';
 import { DAY_MS } from '@/lib/model/time';
 
-import { createScenarioControls, DEAD_ROUTER } from './support/default-home';
+import { createScenarioControls, OFFLINE_ROUTER } from './support/default-home';
 import { expect, test } from './support/fixtures';
 import { returnToForeground } from './support/history';
 import { listSeriousViolations } from './support/layout-checks';
@@ -18,7 +18,7 @@ async function openAssistant(app: AppDriver, assistant = {}, home = {}) {
 
 async function askQuestion(app: AppDriver, question: string) {
   await app.getField('Question').fill(question);
-  await app.press('Send');
+  await app.pressButton('Send');
 }
 
 function getLastReply(app: AppDriver) {
@@ -42,8 +42,8 @@ async function openGuestHome(app: AppDriver) {
 
 async function deleteAllData(app: AppDriver) {
   await app.openTab('Settings');
-  await app.press('Delete all data');
-  await app.press('Delete everything');
+  await app.pressButton('Delete all data');
+  await app.pressButton('Delete everything');
   await expect(app.getButton('Start first scan')).toBeVisible();
 }
 
@@ -63,9 +63,9 @@ test('acceptance 7: the assistant refuses a general question and cites devices f
 test('a device chip opens Device Detail', async ({ app, page }) => {
   await openAssistant(app);
   await askQuestion(app, 'whats ofline');
-  await app.press(DEAD_ROUTER.name);
+  await app.pressButton(OFFLINE_ROUTER.name);
 
-  await expect(page.getByRole('heading', { name: DEAD_ROUTER.name, exact: true })).toBeVisible();
+  await expect(page.getByRole('heading', { name: OFFLINE_ROUTER.name, exact: true })).toBeVisible();
 });
 
 test("a suggested question gets the model's reply, with its facts one tap away", async ({
@@ -73,26 +73,28 @@ test("a suggested question gets the model's reply, with its facts one tap away",
   page,
 }) => {
   await openAssistant(app);
-  await app.press('What should I fix first?');
-  await app.press('See the facts');
+  await app.pressButton('What should I fix first?');
+  await app.pressButton('See the facts');
 
-  await expect(page.getByRole('dialog')).toContainText(`Problem: ${DEAD_ROUTER.name} is offline`);
+  await expect(page.getByRole('dialog')).toContainText(
+    `Problem: ${OFFLINE_ROUTER.name} is offline`,
+  );
 });
 
 test('without a scan, a question gets "Run a scan first"', async ({ app }) => {
-  await app.launch();
-  await app.press('Skip for now');
+  await app.launchApp();
+  await app.pressButton('Skip for now');
   await app.openTab('Assistant');
   await askQuestion(app, 'Which devices are weak?');
 
   await expect(getLastReply(app)).toHaveText('Run a scan first');
 });
 
-test("a lying engine's reply is replaced by the plain facts", async ({ app }) => {
+test("an ungrounded engine's reply is replaced by the plain facts", async ({ app }) => {
   await openAssistant(app, { behavior: 'lying' });
   await askQuestion(app, 'What is offline?');
 
-  await expect(getLastReply(app)).toContainText(`${DEAD_ROUTER.name} is offline`);
+  await expect(getLastReply(app)).toContainText(`${OFFLINE_ROUTER.name} is offline`);
   await expect(app.getText(/Aquarium|123 dBm/)).toHaveCount(0);
 });
 
@@ -101,13 +103,13 @@ test('a failing engine gives the plain facts', async ({ app }) => {
   await askQuestion(app, 'What is offline?');
 
   await expect(getLastReply(app)).toContainText('The model could not answer');
-  await expect(getLastReply(app)).toContainText(`${DEAD_ROUTER.name} is offline`);
+  await expect(getLastReply(app)).toContainText(`${OFFLINE_ROUTER.name} is offline`);
 });
 
 test('a hanging engine can be cancelled', async ({ app }) => {
   await openAssistant(app, { behavior: 'hanging' });
   await askQuestion(app, 'What is offline?');
-  await app.press('Cancel');
+  await app.pressButton('Cancel');
 
   await expect(getLastReply(app)).toHaveText('Cancelled');
 });
@@ -125,7 +127,7 @@ test('a new scan adds a divider, and the next answer comes from it', async ({ ap
   await openAssistant(app);
   await askQuestion(app, 'What is offline?');
   await app.setControls('home', createScenarioControls([]));
-  await app.rescan();
+  await app.rescanHome();
   await app.openTab('Assistant');
   await expect(app.getText(/^New scan/)).toBeInViewport();
 
@@ -148,7 +150,7 @@ test('a guest home replaces the chat until it is closed', async ({ app }) => {
   await expect(app.getText('A guest home is open')).toBeVisible();
   await expect(app.getField('Question')).toHaveCount(0);
 
-  await app.press('Close it and chat');
+  await app.pressButton('Close it and chat');
   await expect(app.getField('Question')).toBeVisible();
 });
 
@@ -156,7 +158,7 @@ test('Delete all data removes the chat', async ({ app }) => {
   await openAssistant(app);
   await askQuestion(app, 'What is offline?');
   await deleteAllData(app);
-  await app.press('Start first scan');
+  await app.pressButton('Start first scan');
   await app.waitForHome();
   await app.openTab('Assistant');
 
@@ -175,11 +177,11 @@ test('Delete all data removes the voice summary', async ({ app }) => {
 test('muting a device takes it out of the voice summary', async ({ app }) => {
   const readAnswer = async () => (await readVoiceSummary(app)).answers.attention;
   await app.launchAndScan();
-  expect(await readAnswer()).toContain(DEAD_ROUTER.name);
+  expect(await readAnswer()).toContain(OFFLINE_ROUTER.name);
 
-  await app.openDevice(DEAD_ROUTER.name);
+  await app.openDevice(OFFLINE_ROUTER.name);
   await app.getSwitch('Mute this device').click();
-  await expect.poll(readAnswer).not.toContain(DEAD_ROUTER.name);
+  await expect.poll(readAnswer).not.toContain(OFFLINE_ROUTER.name);
 });
 
 test('each reason for a missing model is explained in place of the chat', async ({ app }) => {
@@ -211,14 +213,14 @@ test('Android explains that it has no chat and links to the answers', async ({ a
   await openAssistant(app, {}, { platform: 'android' });
   await expect(app.getText('Chat is not available on Android')).toBeVisible();
 
-  await app.press('Home health score');
+  await app.pressButton('Home health score');
   await expect(app.getByTestId('answer')).toContainText('Your home health score');
 });
 
 test('the Answer screen shows what Siri speaks', async ({ app, page }) => {
   await openAssistant(app, { availability: 'not_enabled' });
   const { answers } = await readVoiceSummary(app);
-  await app.press('Home health score');
+  await app.pressButton('Home health score');
 
   for (const [topic, expectedText] of Object.entries(answers)) {
     await page.getByRole('radio', { name: topic }).click();
@@ -228,7 +230,7 @@ test('the Answer screen shows what Siri speaks', async ({ app, page }) => {
 
 test('axe finds nothing serious in the chat', async ({ app, page }) => {
   await openAssistant(app);
-  await app.press('Which devices are weak?');
+  await app.pressButton('Which devices are weak?');
   await expect(getLastReply(app)).toContainText(BADGE);
 
   expect(await listSeriousViolations(page)).toEqual([]);
@@ -238,6 +240,6 @@ test('axe finds nothing serious in the explanation or an answer', async ({ app, 
   await openAssistant(app, { availability: 'not_enabled' });
   expect(await listSeriousViolations(page)).toEqual([]);
 
-  await app.press('Devices needing attention');
+  await app.pressButton('Devices needing attention');
   expect(await listSeriousViolations(page)).toEqual([]);
 });

@@ -19,26 +19,26 @@ function createHistory() {
 test('acceptance 8: a free user’s feed hides a change 10 days old, with an upgrade prompt', async ({
   app,
 }) => {
-  await app.launch({ history: createHistory() });
-  await app.press('See all changes');
+  await app.launchApp({ history: createHistory() });
+  await app.pressButton('See all changes');
 
   await expect(app.getButton(/^Upgrade to see older changes/)).toBeVisible();
   await expect(app.page.getByText(OLD_CHANGE_TEXT)).toHaveCount(0);
 });
 
 test('acceptance 8: subscribing from the prompt reveals the hidden change', async ({ app }) => {
-  await app.launch({ history: createHistory() });
-  await app.press('See all changes');
-  await app.press(/^Upgrade to see older changes/);
-  await app.press('Subscribe');
-  await app.press('Continue');
+  await app.launchApp({ history: createHistory() });
+  await app.pressButton('See all changes');
+  await app.pressButton(/^Upgrade to see older changes/);
+  await app.pressButton('Subscribe');
+  await app.pressButton('Continue');
 
   await expect(app.getText(OLD_CHANGE_TEXT)).toBeVisible();
   await expect(app.getButton(/^Upgrade/)).toHaveCount(0);
 });
 
 test('a lapse hides older changes again', async ({ app }) => {
-  await app.launch({ history: createHistory(), subscription: { entitlement: 'premium' } });
+  await app.launchApp({ history: createHistory(), subscription: { entitlement: 'premium' } });
   await expect(app.getText(OLD_CHANGE_TEXT)).toBeVisible();
   await app.setControls('subscription', { entitlement: 'free' });
 
@@ -48,14 +48,14 @@ test('a lapse hides older changes again', async ({ app }) => {
 
 test('a first scan gives an empty feed with no upgrade prompt', async ({ app }) => {
   await app.launchAndScan();
-  await expect(app.getByTestId('what-changed')).toContainText('no difference has turned up yet');
+  await expect(app.getByTestId('what-changed')).toContainText('No device has joined');
   await expect(app.getButton(/^Upgrade/)).toHaveCount(0);
 });
 
 test('an outage is one entry, which opens to all of its devices', async ({ app }) => {
-  await app.launch({ history: { scans: [createPastScan(0)] } });
-  await app.rescan();
-  await app.press('See all changes');
+  await app.launchApp({ history: { scans: [createPastScan(0)] } });
+  await app.rescanHome();
+  await app.pressButton('See all changes');
   await expect(app.page.getByRole('heading', { name: 'Today' })).toBeVisible();
   await expect(app.getByTestId('feed-entry')).toHaveCount(1);
   expect(await listSeriousViolations(app.page)).toEqual([]);

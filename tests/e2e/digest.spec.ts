@@ -27,7 +27,7 @@ const SCANS = [
 ];
 
 function launchOnMonday(app: AppDriver, subscription = {}) {
-  return app.launch({
+  return app.launchApp({
     home: { clockOffsetMs: MONDAY - Date.now() },
     history: { scans: SCANS },
     subscription: { entitlement: 'premium', ...subscription },
@@ -36,7 +36,7 @@ function launchOnMonday(app: AppDriver, subscription = {}) {
 
 async function openDigestOnMonday(app: AppDriver, subscription = {}) {
   await launchOnMonday(app, subscription);
-  await app.press(/^Digest/);
+  await app.pressButton(/^Digest/);
 }
 
 async function listReminderTimes({ page }: AppDriver) {
@@ -67,8 +67,8 @@ test('acceptance 11: Monday’s digest of 3 scans has worse, flapping and improv
 
 test('an archived week with one scan reads "Not enough scans"', async ({ app }) => {
   await openDigestOnMonday(app);
-  await app.press(/Show all weeks$/);
-  await app.press(/^8 Mar – 14 Mar 2027/);
+  await app.pressButton(/Show all weeks$/);
+  await app.pressButton(/^8 Mar – 14 Mar 2027/);
 
   await expect(app.page.getByRole('heading', { name: 'Not enough scans' })).toBeVisible();
   await expect(app.getText('2 weeks ago')).toBeVisible();
@@ -77,7 +77,7 @@ test('an archived week with one scan reads "Not enough scans"', async ({ app }) 
 
 test('a muted device leaves the digest', async ({ app }) => {
   await openDigestOnMonday(app);
-  await app.press(`${FLAPPING_NAME} dropped twice`);
+  await app.pressButton(`${FLAPPING_NAME} dropped twice`);
   await app.getSwitch('Mute').click();
   await app.goBack();
 
@@ -121,7 +121,7 @@ test.describe('the Sunday reminder', () => {
 
   test('turns an open digest to this week so far', async ({ app }) => {
     await openDigestOnMonday(app);
-    await app.press('Earlier week');
+    await app.pressButton('Earlier week');
     await app.setControls('subscription', { hasUndeliveredTap: true });
     await expect(app.getText('This week so far')).toBeVisible();
   });

@@ -80,18 +80,18 @@ test('mounts a bounded part of a long preview', async ({ app }) => {
 
 test('exports a snapshot after the subscription has lapsed', async ({ app }) => {
   await app.launchAndScan({ subscription: { entitlement: 'premium' } });
-  await app.press(/^History/);
-  await app.press('Save snapshot');
+  await app.pressButton(/^History/);
+  await app.pressButton('Save snapshot');
   await app.getField('Name').fill('Before the move');
-  await app.press('Save');
+  await app.pressButton('Save');
   await app.goBack();
-  await app.rescan();
+  await app.rescanHome();
   await app.setControls('subscription', { entitlement: 'free' });
 
   await openExport(app);
   await chooseOption(app, 'JSON');
-  await app.press(/^Latest scan/);
-  await app.press(/^Before the move/);
+  await app.pressButton(/^Latest scan/);
+  await app.pressButton(/^Before the move/);
   const { name, text } = await shareExport(app);
 
   expect(JSON.parse(text).scan.id).toBe('s1');
@@ -106,7 +106,7 @@ test('says when the file could not be shared', async ({ app, page }) => {
       throw new Error('Simulated write failure');
     };
   });
-  await app.press('Share');
+  await app.pressButton('Share');
 
   await expect(page.getByRole('alert')).toContainText('could not be shared');
 });

@@ -1,6 +1,6 @@
 import {
   createScenarioControls,
-  DEAD_ROUTER,
+  OFFLINE_ROUTER,
   FLAPPING_SENSOR,
   LAMP,
   LEADER,
@@ -9,10 +9,10 @@ import { expect, test } from './support/fixtures';
 
 const HOME_ASSISTANT_ONLY = { home: { phoneData: 'none' } };
 
-test('Home leads with the dead router as one problem', async ({ app, homeAssistant }) => {
+test('Home leads with the unreachable router as one problem', async ({ app, homeAssistant }) => {
   await app.launchAndScan(HOME_ASSISTANT_ONLY, homeAssistant.url);
   await expect(app.getByTestId('finding-card')).toContainText(
-    `${DEAD_ROUTER.name} is offline and took 2 devices with it`,
+    `${OFFLINE_ROUTER.name} is offline and took 2 devices with it`,
   );
   await app.getByTestId('finding-card').click();
   await expect(app.getByTestId('affected').getByTestId('device-row')).toHaveCount(2);
@@ -31,8 +31,8 @@ test("Device Detail shows the first scan's week of availability", async ({
 
 test('a dismissed finding leaves Home', async ({ app }) => {
   await app.launchAndScan({ home: createScenarioControls(['weak_link_in_use']) });
-  await app.press(/has a poor connection/);
-  await app.press('Dismiss');
+  await app.pressButton(/has a poor connection/);
+  await app.pressButton('Dismiss');
   await app.goBack();
   await expect(app.getByTestId('finding-card')).not.toContainText('has a poor connection');
 });
@@ -48,11 +48,11 @@ test('a muted device leaves "Needs attention"', async ({ app }) => {
 test('"Check my fix" says the same, and fixed once the link is repaired', async ({ app, page }) => {
   await app.launchAndScan({ home: createScenarioControls(['weak_link_in_use']) });
   await app.getByTestId('finding-card').click();
-  await app.press('Check my fix');
+  await app.pressButton('Check my fix');
   await expect(page.getByRole('heading', { name: 'The same' })).toBeVisible();
 
   await app.setControls('home', createScenarioControls([]));
-  await app.press('Check again');
+  await app.pressButton('Check again');
   await expect(page.getByRole('heading', { name: 'Fixed' })).toBeVisible();
 });
 
@@ -63,9 +63,9 @@ test('"Check my fix" does not call an unrefreshed cache the same', async ({
 }) => {
   homeAssistant.state.mode = 'no_topology_command';
   await app.launchAndScan(HOME_ASSISTANT_ONLY, homeAssistant.url);
-  await app.press(/^All findings/);
-  await app.press(/has a poor connection/);
-  await app.press('Check my fix');
+  await app.pressButton(/^All findings/);
+  await app.pressButton(/has a poor connection/);
+  await app.pressButton('Check my fix');
   await expect(page.getByRole('heading', { name: 'Could not tell' })).toBeVisible();
 });
 
@@ -76,15 +76,15 @@ test('an unidentified router can be named', async ({ app, page }) => {
     .getByTestId('protocol-path')
     .getByRole('button', { name: /Unknown router/ })
     .click();
-  await app.press('Name this router');
+  await app.pressButton('Name this router');
   await app.getField('Name').fill('Porch bulb');
-  await app.press('Save name');
+  await app.pressButton('Save name');
   await expect(page.getByRole('heading', { name: 'Porch bulb', exact: true })).toBeVisible();
 });
 
 test('a hidden leader is tied to its radio on a proposal', async ({ app }) => {
   await app.launchAndScan({ home: createScenarioControls([], { hiddenBorderRouter: true }) });
   await app.openDevice(LEADER.name);
-  await app.press(`Yes, it is ${LEADER.name}`);
+  await app.pressButton(`Yes, it is ${LEADER.name}`);
   await expect(app.getByTestId('neighbors')).toContainText('dBm');
 });

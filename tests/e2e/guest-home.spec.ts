@@ -43,17 +43,17 @@ test("a guest leaves the user's own scan as it was", async ({ app }) => {
   await app.launchAndScan();
   const file = await exportScan(app);
   await app.openFiles(createDiagnosticsUpload(DEFAULT_SCENARIO));
-  await app.press("Someone else's");
+  await app.pressButton("Someone else's");
   await app.waitForHome();
-  await app.press('Back to my latest scan');
+  await app.pressButton('Back to my latest scan');
 
   expect(JSON.parse((await exportScan(app)).text).scan).toEqual(JSON.parse(file.text).scan);
 });
 
 test("someone else's diagnostics file is gone after a restart", async ({ app, page }) => {
-  await app.launch({ home: { phoneData: 'none' } });
+  await app.launchApp({ home: { phoneData: 'none' } });
   await app.openFiles(createDiagnosticsUpload(DEFAULT_SCENARIO));
-  await app.press("Someone else's");
+  await app.pressButton("Someone else's");
   await expect(app.getText(BANNER)).toBeVisible();
 
   await page.goto('/');
@@ -62,9 +62,9 @@ test("someone else's diagnostics file is gone after a restart", async ({ app, pa
 });
 
 test("the user's own diagnostics file is kept after a restart", async ({ app, page }) => {
-  await app.launch({ home: { phoneData: 'none' } });
+  await app.launchApp({ home: { phoneData: 'none' } });
   await app.openFiles(createDiagnosticsUpload(DEFAULT_SCENARIO));
-  await app.press('My home');
+  await app.pressButton('My home');
   await app.waitForHome();
 
   await page.goto('/');
@@ -73,9 +73,9 @@ test("the user's own diagnostics file is kept after a restart", async ({ app, pa
 });
 
 test('closing the question cancels the import', async ({ app }) => {
-  await app.launch();
+  await app.launchApp();
   await app.openFiles(createDiagnosticsUpload(DEFAULT_SCENARIO));
-  await app.press('Close');
+  await app.pressButton('Close');
 
   await expect(app.getButton('Start first scan')).toBeVisible();
 });
@@ -91,7 +91,7 @@ test('a file that shares no device with the home is a guest without a question',
 });
 
 test('an export of a newer format asks for an update', async ({ app }) => {
-  await app.launch();
+  await app.launchApp();
   await app.openFiles(createUpload('scan.json', '{ "formatVersion": 2, "generator": "Hopsight" }'));
 
   await expect(app.getText(/exported by a newer version of Hopsight/)).toBeVisible();

@@ -10,24 +10,24 @@ test.use({ timezoneId: 'UTC' });
 const SNAPSHOT_NAME = 'Before the move';
 const [OFFLINE_NAME] = listOfflineNames('device_offline');
 
-/** A snapshot of the sound home two days ago, and a device that is offline today. */
+/** A snapshot of the healthy home two days ago, and a device that is offline today. */
 function launchWithSnapshot(app: AppDriver) {
   const scans = [
     { ...createPastScan(2), snapshotName: SNAPSHOT_NAME },
     createPastScan(0, 'device_offline'),
   ];
-  return app.launch({ history: { scans }, subscription: { entitlement: 'premium' } });
+  return app.launchApp({ history: { scans }, subscription: { entitlement: 'premium' } });
 }
 
 async function chooseSnapshotAction(app: AppDriver, action: string) {
   await app.getByTestId('snapshot-row').click();
-  await app.press(action);
+  await app.pressButton(action);
 }
 
 test('a free user sees the paywall in place of History and Digest', async ({ app }) => {
   await app.launchAndScan();
   for (const screenName of [/^History/, /^Digest/]) {
-    await app.press(screenName);
+    await app.pressButton(screenName);
     await expect(app.getButton('Subscribe')).toBeVisible();
     await expect(app.getButton(/^(Save snapshot|Earlier week)$/)).toHaveCount(0);
     await app.goBack();
@@ -35,8 +35,8 @@ test('a free user sees the paywall in place of History and Digest', async ({ app
 });
 
 test('the preview starts with 90 days of scans', async ({ app }) => {
-  await app.launch({ history: { dayCount: 90 }, subscription: { entitlement: 'premium' } });
-  await app.press(/^History/);
+  await app.launchApp({ history: { dayCount: 90 }, subscription: { entitlement: 'premium' } });
+  await app.pressButton(/^History/);
   await app.page.getByRole('radio', { name: '90 days' }).click();
   await expect(app.getText(/[78]\d of 90 days measured/)).toBeVisible();
 });
@@ -51,7 +51,7 @@ test('a device has a trend of its own', async ({ app }) => {
 test.describe('History', () => {
   test.beforeEach(async ({ app }) => {
     await launchWithSnapshot(app);
-    await app.press(/^History/);
+    await app.pressButton(/^History/);
   });
 
   test('charts only the scanned days of each range', async ({ app }) => {
@@ -69,17 +69,17 @@ test.describe('History', () => {
   });
 
   test('keeps a saved snapshot through a relaunch', async ({ app }) => {
-    await app.press('Save snapshot');
+    await app.pressButton('Save snapshot');
     await app.getField('Name').fill('居間のルーター');
-    await app.press('Save');
+    await app.pressButton('Save');
     await expect(app.getByTestId('snapshot-row')).toHaveCount(2);
     await app.page.reload();
-    await app.press(/^History/);
+    await app.pressButton(/^History/);
     await expect(app.getByTestId('snapshot-row')).toContainText(['居間のルーター', SNAPSHOT_NAME]);
   });
 
   test('refuses a blank snapshot name', async ({ app }) => {
-    await app.press('Save snapshot');
+    await app.pressButton('Save snapshot');
     await app.getField('Name').fill('  ');
     await expect(app.page.getByRole('alert')).toHaveText(/Give the snapshot a name/);
     await expect(app.getButton('Save')).toBeDisabled();
@@ -87,26 +87,26 @@ test.describe('History', () => {
 
   test('keeps the typed name when the disk is full', async ({ app }) => {
     await app.setControls('home', { diskFull: true });
-    await app.press('Save snapshot');
+    await app.pressButton('Save snapshot');
     await app.getField('Name').fill('Second');
-    await app.press('Save');
+    await app.pressButton('Save');
     await expect(app.page.getByRole('alert')).toContainText('storage is full');
 
     await app.setControls('home', { diskFull: false });
-    await app.press('Save');
+    await app.pressButton('Save');
     await expect(app.getByTestId('snapshot-row')).toContainText(['Second', SNAPSHOT_NAME]);
   });
 
   test('renames a snapshot', async ({ app }) => {
     await chooseSnapshotAction(app, 'Rename');
     await app.getField('Name').fill('Winter');
-    await app.press('Save');
+    await app.pressButton('Save');
     await expect(app.getByTestId('snapshot-row')).toContainText('Winter');
   });
 
   test('deletes a snapshot after asking', async ({ app }) => {
     await chooseSnapshotAction(app, 'Delete');
-    await app.press('Delete snapshot');
+    await app.pressButton('Delete snapshot');
     await expect(app.getText('Save the latest scan before')).toBeVisible();
     await expect(app.getByTestId('snapshot-row')).toHaveCount(0);
   });
@@ -140,7 +140,7 @@ test.describe('History', () => {
 
     await expect(app.getButton('Export')).toBeVisible();
     await expect(app.getButton(/^(Save snapshot|Rename|Delete)$/)).toHaveCount(0);
-    await app.press('Open');
+    await app.pressButton('Open');
     await expect(app.getText(`Snapshot, read-only: ${SNAPSHOT_NAME}`)).toBeVisible();
   });
 });

@@ -3,7 +3,7 @@ import type { AppDriver } from '@/dev/browser/app-driver';
 import { LAMP } from './support/default-home';
 import { chooseOption } from './support/export-screen';
 import { expect, test } from './support/fixtures';
-import { captureStillMap, dragMap, expectDeviceDetail, openMap } from './support/map-screen';
+import { captureStableMap, dragMap, expectDeviceDetail, openMap } from './support/map-screen';
 
 /** three announces each renderer to its browser extension, which this script imitates. */
 const OBSERVE_RENDERER = `
@@ -19,7 +19,7 @@ function getFrameCount({ page }: AppDriver) {
 async function open3D(app: AppDriver) {
   await chooseOption(app, '3D');
   await expect.poll(() => getFrameCount(app)).toBeGreaterThan(0);
-  return captureStillMap(app);
+  return captureStableMap(app);
 }
 
 test.beforeEach(async ({ app, page }) => {
@@ -36,7 +36,7 @@ test('three is evaluated only when the 3D view is opened', async ({ app, page })
 
 test('a tap on a node in 3D opens its device', async ({ app }) => {
   await app.openDevice(LAMP!.name);
-  await app.press('Show on map');
+  await app.pressButton('Show on map');
   await open3D(app);
   await app.getByTestId('map-canvas').click();
   await expectDeviceDetail(app, LAMP!.name);
@@ -45,7 +45,7 @@ test('a tap on a node in 3D opens its device', async ({ app }) => {
 test('dragging orbits the 3D view', async ({ app }) => {
   const imageBefore = await open3D(app);
   await dragMap(app);
-  expect((await captureStillMap(app)).equals(imageBefore)).toBe(false);
+  expect((await captureStableMap(app)).equals(imageBefore)).toBe(false);
 });
 
 test('the 3D view draws no frames while idle', async ({ app, page }) => {

@@ -20,7 +20,7 @@ const RECORD_DRAWN_TEXTS = `{
 async function openNetworkExport(app: AppDriver, entitlement = 'premium') {
   await app.launchAndScan({ subscription: { entitlement } });
   await openMap(app);
-  await app.press('Export');
+  await app.pressButton('Export');
 }
 
 async function findPrivateTexts(app: AppDriver, exportedText: string) {

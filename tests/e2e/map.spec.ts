@@ -1,11 +1,11 @@
 import { getLayoutKey } from '@/lib/map/layout/layout-cache';
 
-import { DEAD_ROUTER, LAMP, LEADER } from './support/default-home';
+import { OFFLINE_ROUTER, LAMP, LEADER } from './support/default-home';
 import { chooseOption } from './support/export-screen';
 import { expect, test } from './support/fixtures';
 import { listSeriousViolations } from './support/layout-checks';
 import {
-  captureStillMap,
+  captureStableMap,
   dragMap,
   expectDeviceDetail,
   openMap,
@@ -61,9 +61,9 @@ test('"Show on map" centres the device on a map that is already open', async ({ 
   await app.launchAndScan();
   await openMap(app);
   await app.openDevice(LAMP!.name);
-  await app.press('Show on map');
+  await app.pressButton('Show on map');
   await expect(app.getByTestId('map-focus')).toContainText(/\d hops?: /);
-  await captureStillMap(app);
+  await captureStableMap(app);
   await app.getByTestId('map-canvas').click();
   await expectDeviceDetail(app, LAMP!.name);
 });
@@ -71,10 +71,10 @@ test('"Show on map" centres the device on a map that is already open', async ({ 
 test('a device found by search shows the findings that concern it', async ({ app }) => {
   await app.launchAndScan();
   await openMap(app);
-  await app.press('Search the map');
-  await app.getField('Name, room or maker').fill(DEAD_ROUTER!.name);
-  await app.press(new RegExp(`^${DEAD_ROUTER!.name},`));
-  await app.getByTestId('map-finding').filter({ hasText: DEAD_ROUTER!.name }).click();
+  await app.pressButton('Search the map');
+  await app.getField('Name, room or maker').fill(OFFLINE_ROUTER!.name);
+  await app.pressButton(new RegExp(`^${OFFLINE_ROUTER!.name},`));
+  await app.getByTestId('map-finding').filter({ hasText: OFFLINE_ROUTER!.name }).click();
   await expect(app.getButton('Check my fix')).toBeVisible();
 });
 
@@ -92,18 +92,18 @@ test('panning moves the map without a React render', async ({ app, page }) => {
   // Leaving the tab button ends its hover and focus states, which are renders.
   await app.getTab('Map').blur();
   await app.getByTestId('map-canvas').hover();
-  const imageBefore = await captureStillMap(app);
+  const imageBefore = await captureStableMap(app);
   const commitCountBefore = await page.evaluate<number>('commitCount');
   await dragMap(app);
   expect(commitCountBefore).toBeGreaterThan(0);
   expect(await page.evaluate('commitCount')).toBe(commitCountBefore);
-  expect((await captureStillMap(app)).equals(imageBefore)).toBe(false);
+  expect((await captureStableMap(app)).equals(imageBefore)).toBe(false);
 });
 
 test('a pinch zooms in, and Fit returns to the whole map', async ({ app, page }) => {
   await app.launchAndScan();
   await openMap(app);
-  const wholeMap = await captureStillMap(app);
+  const wholeMap = await captureStableMap(app);
   const session = await page.context().newCDPSession(page);
   for (const spread of [20, 40, 60, 80, 100]) {
     await session.send('Input.dispatchTouchEvent', {
@@ -112,10 +112,10 @@ test('a pinch zooms in, and Fit returns to the whole map', async ({ app, page })
     });
   }
   await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-  expect((await captureStillMap(app)).equals(wholeMap)).toBe(false);
+  expect((await captureStableMap(app)).equals(wholeMap)).toBe(false);
 
-  await app.press('Fit the whole map');
-  await captureStillMap(app);
+  await app.pressButton('Fit the whole map');
+  await captureStableMap(app);
   const { graph, layout } = await readMap(app);
   const cornerNode = graph.islands.at(-1)!.nodes[0]!;
   await tapMapPoint(app, layout, layout.circles[cornerNode.index]!);
@@ -127,9 +127,9 @@ test('the tree folds a border router and unfolds it', async ({ app }) => {
   await openMap(app);
   await chooseOption(app, 'Tree');
   const children = app.getButton(new RegExp(`through ${LEADER!.name}$`));
-  await app.press(`Collapse ${LEADER!.name}`);
+  await app.pressButton(`Collapse ${LEADER!.name}`);
   await expect(children).toHaveCount(0);
-  await app.press(`Expand ${LEADER!.name}`);
+  await app.pressButton(`Expand ${LEADER!.name}`);
   await expect(children.first()).toContainText('dBm');
 });
 
@@ -156,10 +156,10 @@ test("positions are stored for the user's home and not for a guest home", async 
   const { report } = await readMap(app);
   await app.setControls('homeStore', { viewedScan: { kind: 'guest', title: 'Guest', report } });
   await openMap(app);
-  await captureStillMap(app);
+  await captureStableMap(app);
   expect(await page.evaluate(LIST_STORED_KEYS)).not.toContain(getLayoutKey('primary'));
 
-  await app.press('Back to my latest scan');
+  await app.pressButton('Back to my latest scan');
   await openMap(app);
   await expect.poll(() => page.evaluate(LIST_STORED_KEYS)).toContain(getLayoutKey('primary'));
 });

@@ -36,6 +36,38 @@ test('an Android phone alone shows unmeasured grades as such', async ({ app }) =
   await expect(app.getText(/· Not measured$/)).toHaveText([/^Coverage/, /^Depth/, /^Link quality/]);
 });
 
+test('an Android phone alone gives no all-clear for devices that it cannot check', async ({
+  app,
+}) => {
+  await app.launchAndScan({ home: { platform: 'android' } });
+  await expect(app.getByTestId('unchecked-devices')).toContainText(
+    /Only 2 of \d+ devices could be checked/,
+  );
+  await expect(app.getText('No problems found')).toHaveCount(0);
+});
+
+test('Home returns to its top after a scan', async ({ app }) => {
+  await app.launchAndScan();
+  await app.getByTestId('what-changed').scrollIntoViewIfNeeded();
+  await app.pressButton('Scan');
+  await app.waitForHome();
+  await expect(app.getByTestId('scan-summary')).toBeInViewport();
+});
+
+test("a second home gets none of the first home's devices", async ({ app, homeAssistant }) => {
+  await app.launchAndScan({}, homeAssistant.url);
+  await app.setControls('home', { hasSecondHome: true });
+  await app.openTab('Settings');
+  await app.pressButton(/^Apple Home/);
+  await app.pressButton('Lake Cabin');
+  await expect(app.getText('Connected for another home')).toBeVisible();
+  await app.openTab('Home');
+  await app.pressButton(/^Scan/);
+  await app.pressButton('No, I am away');
+  await expect(app.getButton('Devices: 8')).toBeVisible();
+  await expect(app.getByTestId('scan-summary')).toContainText('Lake Cabin');
+});
+
 test('a scan is still there after a relaunch', async ({ app, page }) => {
   await app.launchAndScan();
   await page.reload();
@@ -43,16 +75,16 @@ test('a scan is still there after a relaunch', async ({ app, page }) => {
 });
 
 test('a cancelled scan saves nothing', async ({ app }) => {
-  await app.launch({ home: { latencyMs: 1000 } });
-  await app.press('Start first scan');
+  await app.launchApp({ home: { latencyMs: 1000 } });
+  await app.pressButton('Start first scan');
   await expect(app.getByTestId('source-matter')).toContainText('Reading');
-  await app.press('Cancel');
-  await app.press('Skip for now');
+  await app.pressButton('Cancel');
+  await app.pressButton('Skip for now');
   await expect(app.getText('No scan yet')).toBeVisible();
 });
 
 test('a double tap on Scan makes one scan', async ({ app }) => {
-  await app.launch();
+  await app.launchApp();
   await app.getButton('Start first scan').evaluate((button) => [button.click(), button.click()]);
   await app.waitForHome();
   await app.openDevice(LAMP.name);
@@ -60,8 +92,8 @@ test('a double tap on Scan makes one scan', async ({ app }) => {
 });
 
 test('the user picks one of several homes', async ({ app, page }) => {
-  await app.launch({ home: { hasSecondHome: true } });
-  await app.press('Start first scan');
+  await app.launchApp({ home: { hasSecondHome: true } });
+  await app.pressButton('Start first scan');
   await page.getByRole('dialog').getByRole('button').nth(1).click();
   await expect(app.getButton('Devices: 40')).toBeVisible();
 });
@@ -74,15 +106,15 @@ test('a denied local network permission gets its own explanation', async ({ app 
 test("a scan on someone else's network asks first and changes nothing", async ({ app }) => {
   await app.launchAndScan({ home: createScenarioControls([]) });
   await app.setControls('home', { atHome: false });
-  await app.press('Scan');
-  await app.press('No, I am away');
-  await expect(app.getText('No source answered')).toBeVisible();
-  await app.press('Close');
+  await app.pressButton('Scan');
+  await app.pressButton('No, I am away');
+  await expect(app.getText('You are away from home')).toBeVisible();
+  await app.pressButton('Close');
   await expect(app.getField('Need attention: 0')).toBeVisible();
 });
 
 test('a cut-off file is refused by name', async ({ app }) => {
-  await app.launch();
+  await app.launchApp();
   await app.openFiles(
     createFile(buildDiagnosticsText(buildScenarioHome(DEFAULT_SCENARIO)).slice(0, 5000)),
   );
@@ -91,9 +123,9 @@ test('a cut-off file is refused by name', async ({ app }) => {
 
 test('real dumps show their devices, paths and weak links (needs SHARED_DIR)', async ({ app }) => {
   test.skip(!SHARED_DIR);
-  await app.launch({ home: { phoneData: 'none' } });
+  await app.launchApp({ home: { phoneData: 'none' } });
   await app.openFiles(listRealDumpPaths());
-  await app.press('My home');
+  await app.pressButton('My home');
   await expect(app.getButton('Devices: 18')).toBeVisible();
   await expect(app.getButton(/^Weak Links/)).toContainText('31 of 60 links');
   await app.openDevice('BILRESA dual button');
@@ -103,7 +135,7 @@ test('real dumps show their devices, paths and weak links (needs SHARED_DIR)', a
 test('search and filters narrow the device list', async ({ app, page }) => {
   await app.launchAndScan();
   await app.openTab('Devices');
-  await app.press('Role');
+  await app.pressButton('Role');
   await page.getByRole('radio', { name: 'Border router' }).click();
   await expect(app.getByTestId('device-row')).toHaveCount(2);
   await app.getField(/^Search by name/).fill('homepod');

@@ -9,7 +9,7 @@ import {
 } from './support/layout-checks';
 import { visitDetailScreens, visitMainScreens } from './support/screen-tour';
 
-const DIFFICULT_NAMES = [
+const EDGE_CASE_NAMES = [
   'The very long name of the reading lamp behind the sofa upstairs',
   'Wohnzimmerfensterbankbeleuchtungssteckdose',
   'リビングルームの温度センサー',
@@ -34,9 +34,9 @@ function createInspector(page, label: string, listFaults) {
 
 test('every empty screen passes axe', async ({ app, page }) => {
   const inspectScreen = createInspector(page, 'empty', listSeriousViolations);
-  await app.launch();
+  await app.launchApp();
   await inspectScreen('Onboarding');
-  await app.press('Skip for now');
+  await app.pressButton('Skip for now');
   await visitMainScreens(app, inspectScreen);
 });
 
@@ -60,7 +60,7 @@ for (const { width, height, hasLargeText } of [
     const home = buildScenarioHome(DEFAULT_SCENARIO);
     home.devices.forEach(
       (device, index) =>
-        (device.name = `${DIFFICULT_NAMES[index % DIFFICULT_NAMES.length]} ${index}`),
+        (device.name = `${EDGE_CASE_NAMES[index % EDGE_CASE_NAMES.length]} ${index}`),
     );
     homeAssistant.state.data = buildInstanceData(home);
     await page.setViewportSize({ width, height });

@@ -24,27 +24,27 @@ function callStore(page: Page, databaseName: string, method: string, ...args: un
 }
 
 async function testConnection(app, address: string, token: string) {
-  await app.press('Connect Home Assistant');
+  await app.pressButton('Connect Home Assistant');
   await app.getField('Address').fill(address);
   await app.getField('Token').fill(token);
-  await app.press('Test');
+  await app.pressButton('Test');
 }
 
 test('Test accepts an address and token as people paste them', async ({ app, homeAssistant }) => {
-  await app.launch();
+  await app.launchApp();
   await testConnection(app, ` ${new URL(homeAssistant.url).host}/lovelace/0 `, ` ${TEST_TOKEN} `);
   await expect(app.getByTestId('connection-test')).toContainText('Everything works');
 });
 
 test('Test shows "Token rejected" after one attempt', async ({ app, homeAssistant }) => {
-  await app.launch();
+  await app.launchApp();
   await testConnection(app, homeAssistant.url, 'wrong-token');
   await expect(app.getByTestId('connection-test')).toContainText('Token rejected');
   expect(homeAssistant.state.failedLoginCount).toBe(1);
 });
 
 test('Test is refused in Local-only mode', async ({ app, homeAssistant }) => {
-  await app.launch();
+  await app.launchApp();
   await app.getSwitch('Local-only mode').click();
   await testConnection(app, homeAssistant.url, TEST_TOKEN);
   await expect(app.getByTestId('connection-test')).toContainText('Local-only mode is on');
@@ -52,21 +52,21 @@ test('Test is refused in Local-only mode', async ({ app, homeAssistant }) => {
 });
 
 test('the stored token is not sent to a changed address', async ({ app, homeAssistant }) => {
-  await app.launch();
+  await app.launchApp();
   await app.connectHomeAssistant(homeAssistant.url);
-  await app.press('Home Assistant is connected');
+  await app.pressButton('Home Assistant is connected');
   await app.getField('Address').fill(homeAssistant.url.replace('127.0.0.1', 'localhost'));
-  await app.press('Test');
+  await app.pressButton('Test');
   await expect(app.getText('enter the token again')).toBeVisible();
   expect(homeAssistant.state.requestedPaths).toEqual([]);
 });
 
 test('leaving the form with unsaved text asks first', async ({ app }) => {
-  await app.launch();
-  await app.press('Connect Home Assistant');
+  await app.launchApp();
+  await app.pressButton('Connect Home Assistant');
   await app.getField('Address').fill('homeassistant.local');
   await app.goBack();
-  await app.press('Keep editing');
+  await app.pressButton('Keep editing');
   await expect(app.getField('Address')).toHaveValue('homeassistant.local');
 });
 
@@ -95,10 +95,10 @@ test('turning Local-only mode on marks stored Home Assistant records stale', asy
 });
 
 test('"Re-read link tables" asks the server to refresh', async ({ app, homeAssistant }) => {
-  await app.launch();
+  await app.launchApp();
   await app.connectHomeAssistant(homeAssistant.url);
-  await app.press('Home Assistant is connected');
-  await app.press('Re-read link tables');
+  await app.pressButton('Home Assistant is connected');
+  await app.pressButton('Re-read link tables');
   await expect(app.getButton('Scan now')).toBeVisible();
   expect(homeAssistant.state.commands).toMatchObject([
     { type: 'matter/network_topology', refresh: true },
@@ -108,8 +108,8 @@ test('"Re-read link tables" asks the server to refresh', async ({ app, homeAssis
 test('Delete all data removes every scan and the token', async ({ app, page, homeAssistant }) => {
   await app.launchAndScan({}, homeAssistant.url);
   await app.openTab('Settings');
-  await app.press('Delete all data');
-  await app.press('Delete everything');
+  await app.pressButton('Delete all data');
+  await app.pressButton('Delete everything');
   await expect(app.getButton('Connect Home Assistant')).toBeVisible();
   expect(await callStore(page, 'hopsight-data', 'getAllKeys')).toEqual([]);
   expect(await callStore(page, 'hopsight-secrets', 'getAllKeys')).toEqual([]);
@@ -121,11 +121,11 @@ test('Delete all data during an automatic scan leaves nothing behind', async ({ 
   await page.reload();
   await expect(app.getByTestId('scan-summary')).toContainText('Scanning');
   await app.openTab('Settings');
-  await app.press('Delete all data');
-  await app.press('Delete everything');
+  await app.pressButton('Delete all data');
+  await app.pressButton('Delete everything');
 
   await app.setControls('home', { latencyMs: 0 });
-  await app.press('Start first scan');
+  await app.pressButton('Start first scan');
   await app.waitForHome();
   await app.openDevice(LAMP.name);
   await expect(app.getText('Reachable in 1 of 1 scan')).toBeVisible();
@@ -136,7 +136,7 @@ test('a first launch after reinstalling removes the old token', async ({
   page,
   homeAssistant,
 }) => {
-  await app.launch();
+  await app.launchApp();
   await app.connectHomeAssistant(homeAssistant.url);
   await callStore(page, 'hopsight-data', 'clear');
   await page.reload();
@@ -146,7 +146,7 @@ test('a first launch after reinstalling removes the old token', async ({
 
 test('data from a newer version is reported and left untouched', async ({ app, page }) => {
   const newerSettings = '{"formatVersion":99}';
-  await app.launch();
+  await app.launchApp();
   await callStore(page, 'hopsight-data', 'put', newerSettings, 'hopsight:settings');
   await page.reload();
   await expect(app.getText('from a newer version of Hopsight')).toBeVisible();

@@ -5,13 +5,13 @@ import { createPastScan, returnToForeground } from './support/history';
 import { listSeriousViolations } from './support/layout-checks';
 
 async function openSettings(app: AppDriver, subscription = {}) {
-  await app.launch({ history: { scans: [createPastScan(0)] }, subscription });
+  await app.launchApp({ history: { scans: [createPastScan(0)] }, subscription });
   await app.openTab('Settings');
 }
 
 async function openPaywall(app: AppDriver, subscription = {}) {
   await openSettings(app, subscription);
-  await app.press(/^Upgrade to Premium/);
+  await app.pressButton(/^Upgrade to Premium/);
 }
 
 function getTierLabel(app: AppDriver) {
@@ -29,17 +29,17 @@ test('the paywall shows the store’s price, the renewal terms and where history
 
 test('the paywall opens the terms and the privacy policy', async ({ app }) => {
   await openPaywall(app);
-  await app.press('Terms of use');
+  await app.pressButton('Terms of use');
   await expect(app.getButton('Apple’s standard licence agreement')).toBeVisible();
-  await app.press('Close');
-  await app.press('Privacy policy');
+  await app.pressButton('Close');
+  await app.pressButton('Privacy policy');
   await expect(app.getText('collects nothing about you or your home')).toBeVisible();
 });
 
 test('a purchase lasts through a relaunch with the store unreachable', async ({ app }) => {
   await openPaywall(app);
-  await app.press('Subscribe');
-  await app.press('Continue');
+  await app.pressButton('Subscribe');
+  await app.pressButton('Continue');
   await app.setControls('subscription', { storeStatus: 'store_unreachable' });
   await app.page.reload();
   await app.openTab('Settings');
@@ -48,7 +48,7 @@ test('a purchase lasts through a relaunch with the store unreachable', async ({ 
 
 test('a cancelled purchase shows no error and grants nothing', async ({ app }) => {
   await openPaywall(app, { purchaseOutcome: 'cancelled' });
-  await app.press('Subscribe');
+  await app.pressButton('Subscribe');
   await expect(app.getButton('Subscribe')).toBeEnabled();
   await expect(app.page.getByRole('alert')).toHaveCount(0);
   await app.goBack();
@@ -57,7 +57,7 @@ test('a cancelled purchase shows no error and grants nothing', async ({ app }) =
 
 test('a pending purchase grants Premium once it settles', async ({ app }) => {
   await openPaywall(app, { purchaseOutcome: 'pending' });
-  await app.press('Subscribe');
+  await app.pressButton('Subscribe');
   await expect(app.getText('waiting for approval or payment')).toBeVisible();
   await app.setControls('subscription', { entitlement: 'premium' });
   await expect(app.getText('You have Premium')).toBeVisible();
@@ -67,7 +67,7 @@ test('the paywall shows a refused purchase', async ({ app }) => {
   await openPaywall(app);
   await expect(app.getButton('Subscribe')).toBeVisible();
   await app.setControls('subscription', { storeStatus: 'store_refused' });
-  await app.press('Subscribe');
+  await app.pressButton('Subscribe');
   await expect(app.page.getByRole('alert')).toContainText('The App Store refused the request');
 });
 
@@ -76,19 +76,19 @@ test('the paywall sells nothing until an unreachable store answers', async ({ ap
   await expect(app.page.getByRole('alert')).toContainText('could not be reached');
   await expect(app.getButton('Subscribe')).toHaveCount(0);
   await app.setControls('subscription', { storeStatus: 'available' });
-  await app.press('Try again');
+  await app.pressButton('Try again');
   await expect(app.getButton('Subscribe')).toBeVisible();
 });
 
 test('Restore finds a subscription bought on another phone', async ({ app }) => {
   await openPaywall(app, { hasRestorablePurchase: true });
-  await app.press('Restore purchases');
+  await app.pressButton('Restore purchases');
   await expect(app.getText('You have Premium')).toBeVisible();
 });
 
 test('Restore in Settings says when there is nothing to restore', async ({ app }) => {
   await openSettings(app);
-  await app.press(/^Restore purchases/);
+  await app.pressButton(/^Restore purchases/);
   await expect(app.getText('has no active subscription')).toBeVisible();
 });
 
@@ -98,7 +98,7 @@ test('Manage opens the store', async ({ app }) => {
     await dialog.dismiss();
     return dialog.message();
   });
-  await app.press(/^Manage subscription/);
+  await app.pressButton(/^Manage subscription/);
   expect(await pendingMessage).toContain('subscriptions');
 });
 
@@ -113,9 +113,9 @@ test('a return to the foreground finds a lapse that was missed', async ({ app })
 
 test('Premium returns after Delete all data', async ({ app }) => {
   await openSettings(app, { entitlement: 'premium' });
-  await app.press('Delete all data');
-  await app.press('Delete everything');
-  await app.press('Start first scan');
+  await app.pressButton('Delete all data');
+  await app.pressButton('Delete everything');
+  await app.pressButton('Start first scan');
   await app.openTab('Settings');
   await expect(getTierLabel(app)).toHaveText('Premium');
 });

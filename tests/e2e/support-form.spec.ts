@@ -5,7 +5,7 @@ import { expect, test } from './support/fixtures';
 async function openSupport(app, { entitlement = 'premium', home = {} } = {}) {
   await app.launchAndScan({ subscription: { entitlement }, home });
   await app.openTab('Settings');
-  await app.press(/^Priority support/);
+  await app.pressButton(/^Priority support/);
 }
 
 async function fillForm(app) {
@@ -22,7 +22,7 @@ test('leads a non-subscriber to the paywall', async ({ app }) => {
 
 test('shows an error beside each empty field', async ({ app, page }) => {
   await openSupport(app);
-  await app.press('Compose mail');
+  await app.pressButton('Compose mail');
 
   await expect(page.getByRole('alert')).toHaveText([/Enter a subject/, /Describe what/]);
 });
@@ -51,7 +51,7 @@ test('asks before discarding typed text', async ({ app }) => {
   await openSupport(app);
   await fillForm(app);
   await app.goBack();
-  await app.press('Keep editing');
+  await app.pressButton('Keep editing');
 
   await expect(app.getField('Message')).toHaveValue('Every night.');
 });

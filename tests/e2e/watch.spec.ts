@@ -17,8 +17,8 @@ test.beforeEach(async ({ app }) => {
     home: createScenarioControls([]),
     subscription: { entitlement: 'premium' },
   });
-  await app.press(/^Watch/);
-  await app.press('Start watching');
+  await app.pressButton(/^Watch/);
+  await app.pressButton('Start watching');
   await expect(app.getField('Checks: 1')).toBeVisible();
 });
 
@@ -26,7 +26,7 @@ test('Watch saves no round in which nothing changed', async ({ app }) => {
   await runNextRound(app, {});
   await expect(app.getField('Checks: 2')).toBeVisible();
   await app.goBack();
-  await app.press(/^Digest/);
+  await app.pressButton(/^Digest/);
   await expect(app.getText('this one has only 1')).toBeVisible();
 });
 
@@ -60,5 +60,5 @@ test('Watch stops when its screen closes', async ({ app }) => {
   await app.waitForHome();
   await runNextRound(app, createScenarioControls(['router_down']));
   await app.waitForHome();
-  await expect(app.getByTestId('what-changed')).toContainText('no difference');
+  await expect(app.getByTestId('what-changed')).toContainText('No device has joined');
 });

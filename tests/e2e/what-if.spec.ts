@@ -8,7 +8,7 @@ import { readMap } from './support/map-screen';
 
 async function openWhatIf(app: AppDriver, name: string) {
   await app.openDevice(name);
-  await app.press('What if I unplug this?');
+  await app.pressButton('What if I unplug this?');
 }
 
 test('without the only border router, the Thread devices are cut off', async ({ app }) => {

@@ -11,7 +11,7 @@ import { exportText, scenarios } from './export-fixtures';
 import { buildMarkedHome, scanEverySource } from './marked-home';
 import { findLeaks, listPrivateValues } from './private-values';
 
-it('plants markers that reach a plain export, through every channel', async () => {
+it('injects markers that reach a plain export, through every channel', async () => {
   const marker = 'zqmarker';
   const home = buildMarkedHome({ ...DEFAULT_SCENARIO, hiddenBorderRouter: true }, marker);
   const reports = await scanEverySource(home, marker);

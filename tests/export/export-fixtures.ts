@@ -15,17 +15,17 @@ export const scenarios = fc.record({
   faults: fc.subarray([...FAULT_KINDS], { maxLength: 4 }),
 });
 
-/** A second scan, after the faults struck and a device left, so that no list of the report is empty. */
+/** A second scan, after faults were injected and a device left, so that no list of the report is empty. */
 export async function buildReport(scenarioOverrides = {}, editHome = (_home) => {}) {
   const scenario = { ...DEFAULT_SCENARIO, ...scenarioOverrides };
-  const soundHome = buildScenarioHome({ ...scenario, faults: [] });
+  const healthyHome = buildScenarioHome({ ...scenario, faults: [] });
   const faultyHome = buildScenarioHome(scenario);
-  soundHome.devices.forEach((device, index) => {
+  healthyHome.devices.forEach((device, index) => {
     device.outages = faultyHome.devices[index].outages;
   });
   removeWifiDevice(faultyHome);
-  [soundHome, faultyHome].forEach(editHome);
-  return (await scanSimulatedHome(faultyHome, await scanSimulatedHome(soundHome))).report;
+  [healthyHome, faultyHome].forEach(editHome);
+  return (await scanSimulatedHome(faultyHome, await scanSimulatedHome(healthyHome))).report;
 }
 
 export function removeWifiDevice(home) {

@@ -96,7 +96,7 @@ it('lists a weak link with its RSSI', () => {
   expect(section).toContain('| −90 dBm |');
 });
 
-it('does not call unmeasured links sound', () => {
+it('does not call unmeasured links healthy', () => {
   expect(exportText({ ...report, links: [] }, 'markdown')).toContain(
     '## Weak links\n\nNot measured',
   );

@@ -24,7 +24,7 @@ beforeEach(() => {
 });
 
 /** Saves one scan a day from Monday on, each with its list of changes. */
-async function digestChanges(...changesByScan: Change[][]) {
+async function buildDigestFromChanges(...changesByScan: Change[][]) {
   for (const [index, changes] of changesByScan.entries()) {
     await saveScanAt(documents, `2027-01-0${4 + index}T12:00`, { changes });
   }
@@ -35,13 +35,16 @@ async function digestChanges(...changesByScan: Change[][]) {
 describe('worse and improved', () => {
   it('join successive grade changes into one', async () => {
     expect(
-      await digestChanges([createGradeChange('d1', 'A', 'C')], [createGradeChange('d1', 'C', 'B')]),
+      await buildDigestFromChanges(
+        [createGradeChange('d1', 'A', 'C')],
+        [createGradeChange('d1', 'C', 'B')],
+      ),
     ).toEqual({ worse: [createGradeChange('d1', 'A', 'B')], improved: [] });
   });
 
   it('leave out what was undone within the week', async () => {
     expect(
-      await digestChanges(
+      await buildDigestFromChanges(
         [createDrop('d1'), createGradeChange('d1', 'A', 'B')],
         [createRecovery('d1'), createGradeChange('d1', 'B', 'A')],
       ),
@@ -49,7 +52,7 @@ describe('worse and improved', () => {
   });
 
   it('list an offline device once, without its grade', async () => {
-    const { worse } = await digestChanges(
+    const { worse } = await buildDigestFromChanges(
       [],
       [createDrop('d1'), createGradeChange('d1', 'A', 'B')],
     );
@@ -58,17 +61,17 @@ describe('worse and improved', () => {
 
   it('list a device that came back as improved, although its grade still fell', async () => {
     expect(
-      await digestChanges([createGradeChange('d1', 'B', 'C')], [createRecovery('d1')]),
+      await buildDigestFromChanges([createGradeChange('d1', 'B', 'C')], [createRecovery('d1')]),
     ).toEqual({ worse: [], improved: [createRecovery('d1')] });
   });
 
   it('include the mesh grade', async () => {
-    const { improved } = await digestChanges([], [createGradeChange(null, 'D', 'A')]);
+    const { improved } = await buildDigestFromChanges([], [createGradeChange(null, 'D', 'A')]);
     expect(improved).toEqual([createGradeChange(null, 'D', 'A')]);
   });
 
   it('leave out a device that was then removed', async () => {
-    const { worse } = await digestChanges(
+    const { worse } = await buildDigestFromChanges(
       [createDrop('d1')],
       [{ kind: 'removed', deviceId: 'd1' }],
     );

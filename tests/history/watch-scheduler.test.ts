@@ -19,7 +19,7 @@ async function runRound() {
   await new Promise((resolve) => setTimeout(resolve, ROUND_DURATION_MS));
 }
 
-async function watchFor(durationMs: number) {
+async function runScheduler(durationMs: number) {
   const controller = new AbortController();
   const pendingError = repeatRound(runRound, controller.signal).catch((error) => error);
   await vi.advanceTimersByTimeAsync(durationMs);
@@ -28,12 +28,12 @@ async function watchFor(durationMs: number) {
 }
 
 it('starts at once, and waits 60 s from the end of each round', async () => {
-  await watchFor(140_000);
+  await runScheduler(140_000);
   expect(startTimes).toEqual([0, 65_000, 130_000]);
 });
 
 it('starts no round after it is stopped', async () => {
-  const { pendingError } = await watchFor(10_000);
+  const { pendingError } = await runScheduler(10_000);
   await vi.advanceTimersByTimeAsync(600_000);
   expect(startTimes).toEqual([0]);
   expect(await pendingError).toBeInstanceOf(CancelledError);
@@ -43,7 +43,7 @@ it.each([
   ['during a round', 1000],
   ['between rounds', 10_000],
 ])('keeps the interval when restarted %s', async (_description, stopTimeMs) => {
-  await watchFor(stopTimeMs);
-  await watchFor(70_000);
+  await runScheduler(stopTimeMs);
+  await runScheduler(70_000);
   expect(startTimes).toEqual([0, 65_000]);
 });

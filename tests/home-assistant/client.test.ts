@@ -137,7 +137,7 @@ describe('a Matter server that has just started', () => {
   });
 });
 
-describe('a registry row that a dead twin shares', () => {
+describe('a registry row that an unreachable duplicate shares', () => {
   it('gives its history to the live node', async () => {
     const twinHome = createSimulatedHome({ seed: 8, deviceCount: 15 });
     listMatterNodes(twinHome)[1].online = false;

@@ -42,16 +42,16 @@ describe('islands', () => {
 
 describe('symbols', () => {
   const routerDown = report.findings.find(({ kind }) => kind === 'router_down')!;
-  const deadRouterId = routerDown.culpritDeviceIds[0]!;
+  const offlineRouterId = routerDown.culpritDeviceIds[0]!;
 
-  it('show a dead router as offline and as the cause of a problem', () => {
-    expect(graph.nodesById.get(deadRouterId)!.symbol).toMatchObject({
+  it('show an unreachable router as offline and as the cause of a problem', () => {
+    expect(graph.nodesById.get(offlineRouterId)!.symbol).toMatchObject({
       status: 'offline',
       severity: 'problem',
     });
   });
 
-  it('do not blame the devices behind it', () => {
+  it('do not mark the devices behind it', () => {
     expect(graph.nodesById.get(routerDown.affectedDeviceIds[0]!)!.symbol.severity).toBeNull();
   });
 
@@ -60,7 +60,7 @@ describe('symbols', () => {
       ...report,
       findings: [{ ...routerDown, dismissed: true }],
     });
-    expect(nodesById.get(deadRouterId)!.symbol.severity).toBeNull();
+    expect(nodesById.get(offlineRouterId)!.symbol.severity).toBeNull();
   });
 
   it('mark one leader', () => {

@@ -29,8 +29,10 @@ it.each([false, true])(
 );
 
 it('finds an unidentified node by its name', () => {
-  const stranger = report.devices.find(({ unidentified }) => unidentified)!;
-  expect(searchMapDevices(report, stranger.displayName.toUpperCase())).toEqual([stranger]);
+  const unidentifiedDevice = report.devices.find(({ unidentified }) => unidentified)!;
+  expect(searchMapDevices(report, unidentifiedDevice.displayName.toUpperCase())).toEqual([
+    unidentifiedDevice,
+  ]);
 });
 
 it('highlights both ends of a weak link for its finding', () => {
@@ -47,7 +49,7 @@ it('highlights both ends of a weak link for its finding', () => {
 describe('a device in focus', () => {
   const scene = buildScene(report, layout, { focus: { kind: 'device', device: deepNode.device } });
 
-  it('has its path lit up to a border router', () => {
+  it('has its path highlighted up to a border router', () => {
     expect(scene.pathIndexes.map((index) => graph.nodes[index]!.hopCount)).toEqual([3, 2, 1, 0]);
   });
 

@@ -54,7 +54,7 @@ const waitForMs = (delayMs) => new Promise((resolve) => setTimeout(resolve, dela
 const indexById = (records) => indexBy(records, (record) => record.id);
 const isForDevice = (request, device) => request.nodeId === getDecimalNodeId(device);
 
-describe('a sound home', () => {
+describe('a healthy home', () => {
   it('gives the same records as decoding every attribute of every node', async () => {
     const { home } = phone.state;
     const expectedRecords = listMatterNodes(home).flatMap((device) =>

@@ -3,6 +3,7 @@ import { StackActions } from '@react-navigation/native';
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
 
+import { ScanRunner } from '@/lib/scan/scan-runner';
 import { navigationRef } from '@/src/navigation/routes';
 
 const mockEvaluatedModules: string[] = [];
@@ -62,6 +63,23 @@ it('evaluates neither three nor the certification list at launch', async () => {
 it('scans through the native modules', async () => {
   await launchWithScan();
   expect(screen.getByText('No network is split')).toBeTruthy();
+});
+
+it('opens the stored home once when the tree mounts again', async () => {
+  await launchWithScan();
+  screen.unmount();
+  const openHome = jest.spyOn(ScanRunner, 'openHome');
+  await launchWithScan();
+  await act(() => new Promise((resolve) => setTimeout(resolve, 100)));
+  expect(openHome).not.toHaveBeenCalled();
+});
+
+it('shows a dialog and takes its answer', async () => {
+  await launchWithScan();
+  await act(async () => navigationRef.navigate('Tabs', { screen: 'Settings' }));
+  await act(async () => fireEvent.press(screen.getByText('Delete all data')));
+  await act(async () => fireEvent.press(screen.getByLabelText('Close')));
+  expect(screen.queryByLabelText('Close')).toBeNull();
 });
 
 it.each(['Home', 'Devices', 'Map', 'Assistant', 'Settings'])('opens the %s tab', async (name) => {

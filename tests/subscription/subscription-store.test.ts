@@ -8,7 +8,7 @@ import { createMemoryStore } from '@/scripts/node-services/memory-store';
 import { getSubscriptionStore } from '@/src/features/subscription/subscription-store';
 import { getHomeStore } from '@/src/store/home-store';
 
-async function launchWith(entitlement: Entitlement) {
+async function launchWithEntitlement(entitlement: Entitlement) {
   const keyValueStore = createMemoryStore();
   const billing = {
     getEntitlement: vi.fn<Billing['getEntitlement']>(),
@@ -35,14 +35,14 @@ it.each([
   ['pending', { entitlement: 'free', hasEverSubscribed: false }],
   ['cancelled', { entitlement: 'free', hasEverSubscribed: false }],
 ] as const)('stores the outcome %s as %j', async (outcome, expectedSettings) => {
-  const { billing, getState, readSettings } = await launchWith('free');
+  const { billing, getState, readSettings } = await launchWithEntitlement('free');
   billing.purchase.mockResolvedValue(outcome);
   await getState().purchaseSubscription();
   expect(await readSettings()).toMatchObject(expectedSettings);
 });
 
 it('keeps a purchase pending until the store confirms it', async () => {
-  const { billing, getState } = await launchWith('free');
+  const { billing, getState } = await launchWithEntitlement('free');
   billing.purchase.mockResolvedValue('pending');
   billing.getEntitlement.mockResolvedValueOnce('free').mockResolvedValueOnce('premium');
   await getState().purchaseSubscription();
@@ -54,7 +54,7 @@ it('keeps a purchase pending until the store confirms it', async () => {
 });
 
 it('remembers after a lapse that the user once subscribed', async () => {
-  const { billing, getState, readSettings } = await launchWith('premium');
+  const { billing, getState, readSettings } = await launchWithEntitlement('premium');
   billing.getEntitlement.mockResolvedValue('free');
   await getState().syncEntitlement();
   expect(await readSettings()).toMatchObject({ entitlement: 'free', hasEverSubscribed: true });
@@ -64,14 +64,14 @@ describe.each(ENTITLEMENTS)('the last known entitlement %s', (entitlement) => {
   const error = new BillingError('store_unreachable');
 
   it('survives a failed check', async () => {
-    const { billing, getState, readSettings } = await launchWith(entitlement);
+    const { billing, getState, readSettings } = await launchWithEntitlement(entitlement);
     billing.getEntitlement.mockRejectedValue(error);
     await getState().syncEntitlement();
     expect(await readSettings()).toMatchObject({ entitlement });
   });
 
   it('survives a failed restore, which rejects', async () => {
-    const { billing, getState, readSettings } = await launchWith(entitlement);
+    const { billing, getState, readSettings } = await launchWithEntitlement(entitlement);
     billing.restore.mockRejectedValue(error);
     await expect(getState().restoreSubscription()).rejects.toBe(error);
     expect(await readSettings()).toMatchObject({ entitlement });
@@ -79,7 +79,7 @@ describe.each(ENTITLEMENTS)('the last known entitlement %s', (entitlement) => {
 });
 
 it('ignores a slow check that began before a purchase', async () => {
-  const { billing, getState, readSettings } = await launchWith('free');
+  const { billing, getState, readSettings } = await launchWithEntitlement('free');
   let resolveCheck!: (entitlement: Entitlement) => void;
   billing.getEntitlement.mockReturnValue(new Promise((resolve) => (resolveCheck = resolve)));
   billing.purchase.mockResolvedValue('purchased');
@@ -93,7 +93,7 @@ it('ignores a slow check that began before a purchase', async () => {
 });
 
 it('writes nothing while all data is being deleted', async () => {
-  const { services, billing, getState, readSettings } = await launchWith('free');
+  const { services, billing, getState, readSettings } = await launchWithEntitlement('free');
   billing.getEntitlement.mockResolvedValue('premium');
   getHomeStore(services).setState({ runner: null });
   await getState().syncEntitlement();

@@ -19,7 +19,7 @@ it('states a Google Play period of several months', () => {
   );
 });
 
-it('does not blame the store for a full disk', () => {
+it('does not attribute a full disk to the store', () => {
   expect(describeBillingError(new StorageError('write_failed', 'settings'), 'ios')).toContain(
     'storage is full',
   );

@@ -1,5 +1,6 @@
-import { applyDecisions, buildScan } from '@/lib/analysis/build-scan';
+import { buildScan } from '@/lib/analysis/build-scan';
 import type { HomeState } from '@/lib/analysis/home-state';
+import { applyDecisions } from '@/lib/analysis/revise-scan';
 import { EMPTY_CERTIFICATION_LIST } from '@/lib/model/certification';
 import type { HomeDecisions } from '@/lib/model/decisions';
 import {

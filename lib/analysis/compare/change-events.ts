@@ -24,7 +24,7 @@ export function buildChangeEvents(
   const baselineScopes = memory.listedScopes.filter(
     (scope) => !previous.memory.listedScopes.includes(scope),
   );
-  const departedIds = new Set(memory.formerDevices.map((device) => device.deviceId));
+  const removedDeviceIds = new Set(memory.formerDevices.map((device) => device.deviceId));
   const roleChangedIds = new Set(
     memory.histories
       .filter((history) => history.roleChangeTimes.at(-1) === at)
@@ -42,7 +42,7 @@ export function buildChangeEvents(
         );
       case 'removed':
         // A device that was merged into another also leaves the list.
-        return departedIds.has(change.deviceId);
+        return removedDeviceIds.has(change.deviceId);
       case 'role_changed':
         return roleChangedIds.has(change.deviceId);
       default:

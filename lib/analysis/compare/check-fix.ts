@@ -29,10 +29,10 @@ const ATTRIBUTE_BASED_KINDS: FindingKind[] = [
   'single_point_of_failure',
 ];
 
-/** Radio readings wander, so a smaller relative change in magnitude is no change. */
+/** Radio readings are noisy, so a smaller relative change in magnitude is ignored. */
 const MAGNITUDE_TOLERANCE = 0.15;
 
-/** How bad one fact is. Only magnitudes of the same finding are comparable. */
+/** The magnitude of one evidence item. Only magnitudes of the same finding are comparable. */
 function measureEvidence(evidence: FindingEvidence): number {
   switch (evidence.kind) {
     case 'link': {

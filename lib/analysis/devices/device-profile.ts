@@ -4,8 +4,8 @@ import type { SourceRecord } from '@/lib/model/match';
 /** A device under construction, with its records in order of trust. Later build stages fill it in. */
 export interface DeviceProfile {
   device: Device;
-  /** Without dead twins. */
+  /** Without unreachable duplicates. */
   records: SourceRecord[];
-  /** With dead twins, whose old addresses can linger in neighbours' tables. */
+  /** With unreachable duplicates, whose old addresses can linger in neighbours' tables. */
   allRecords: SourceRecord[];
 }

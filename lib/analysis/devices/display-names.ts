@@ -16,15 +16,15 @@ const QUALIFIERS: ((profile: DeviceProfile) => string | null | undefined)[] = [
 export function disambiguateNames(profiles: readonly DeviceProfile[], qualifierIndex = 0): void {
   const getQualifier = QUALIFIERS[qualifierIndex];
   if (!getQualifier) return;
-  groupBy(profiles, ({ device }) => device.displayName.toLowerCase()).forEach((namesakes) => {
-    if (namesakes.length === 1) return;
-    const qualifiers = namesakes.map(getQualifier);
+  groupBy(profiles, ({ device }) => device.displayName.toLowerCase()).forEach((sameNameEntries) => {
+    if (sameNameEntries.length === 1) return;
+    const qualifiers = sameNameEntries.map(getQualifier);
     if (new Set(qualifiers).size > 1) {
-      namesakes.forEach(({ device }, index) => {
+      sameNameEntries.forEach(({ device }, index) => {
         const qualifier = qualifiers[index];
         if (qualifier) device.displayName += ` (${qualifier})`;
       });
     }
-    disambiguateNames(namesakes, qualifierIndex + 1);
+    disambiguateNames(sameNameEntries, qualifierIndex + 1);
   });
 }

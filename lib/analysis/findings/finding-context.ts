@@ -24,7 +24,7 @@ export interface FindingContext extends FindingInput {
   devicesById: ReadonlyMap<string, Device>;
   /** Identified devices that are unreachable. */
   offlineDevices: Device[];
-  /** Records of Matter nodes whose reachability is known, without dead twins. */
+  /** Records of Matter nodes whose reachability is known, without unreachable duplicates. */
   nodeRecordsBySource: Map<SourceKind, SourceRecord[]>;
   explainedOutageIds: Set<string>;
   explainedDropIds: Set<string>;

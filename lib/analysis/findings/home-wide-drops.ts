@@ -17,7 +17,7 @@ export const findHomeWideDrops = memoizeByReference((context: FindingContext): T
   });
   const minDeviceCount = Math.max(
     THRESHOLDS.outageMinNodeCount,
-    THRESHOLDS.restartShare * nodeCount,
+    THRESHOLDS.restartFraction * nodeCount,
   );
   return splitIntoBursts(drops, THRESHOLDS.sharedDropSpreadMs)
     .filter(

@@ -31,15 +31,16 @@ function findInheritedIds(
   groups: MatchedRecord[][],
   previousById: ReadonlyMap<string, SourceRecord>,
 ): Map<MatchedRecord[], string> {
-  const heirs = new Map<string, MatchedRecord[]>();
+  const groupsByPreviousId = new Map<string, MatchedRecord[]>();
   groups.forEach((group) => {
     group.forEach(({ record }) => {
       const deviceId = previousById.get(record.id)?.deviceId;
-      if (deviceId && group.length > (heirs.get(deviceId)?.length ?? 0)) heirs.set(deviceId, group);
+      if (deviceId && group.length > (groupsByPreviousId.get(deviceId)?.length ?? 0))
+        groupsByPreviousId.set(deviceId, group);
     });
   });
   const inheritedIds = new Map<MatchedRecord[], string>();
-  heirs.forEach((group, deviceId) => {
+  groupsByPreviousId.forEach((group, deviceId) => {
     const otherId = inheritedIds.get(group);
     if (otherId === undefined || isOlderId(deviceId, otherId)) inheritedIds.set(group, deviceId);
   });

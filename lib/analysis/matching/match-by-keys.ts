@@ -31,8 +31,8 @@ export interface MatchContext {
   concurrentKeys: Set<string>;
 }
 
-/** Of nodes in one source with one serial, the one that stands for the device if the rest are its dead twins. */
-function findSurvivingTwin(
+/** Of nodes in one source with one serial, the one that stands for the device if the rest are its unreachable duplicates. */
+function findActiveDuplicate(
   nodes: SourceRecord[],
   key: string,
   context: MatchContext,
@@ -42,15 +42,15 @@ function findSurvivingTwin(
     context.concurrentKeys.add(key);
   if (context.concurrentKeys.has(key) || nodes.some((node) => node.kind !== 'node')) return null;
   // Twins stay one device when the live one goes offline as well.
-  const survivors =
+  const activeNodes =
     liveNodes.length > 0
       ? liveNodes
       : nodes.filter((node) => !context.previousById.get(node.id)?.leftover);
-  return survivors.length === 1 ? (survivors[0] ?? null) : null;
+  return activeNodes.length === 1 ? (activeNodes[0] ?? null) : null;
 }
 
-function listSameScopeHolders(holders: SourceRecord[]): SourceRecord[][] {
-  return [...groupBy(holders, getScopeBit).values()].filter((sameScope) => sameScope.length > 1);
+function listSameScopeRecords(members: SourceRecord[]): SourceRecord[][] {
+  return [...groupBy(members, getScopeBit).values()].filter((sameScope) => sameScope.length > 1);
 }
 
 /** Groups `records`, which must be sorted by id and consist of whole clusters. */
@@ -60,13 +60,13 @@ export function matchByKeys(
 ): RecordMatch[] {
   const { decisions } = context;
   const keyLists = records.map(listMatchKeys);
-  const holdersByKey = new Map<string, SourceRecord[]>();
+  const recordsByKey = new Map<string, SourceRecord[]>();
   records.forEach((record, index) => {
-    keyLists[index]?.forEach((key) => appendToGroup(holdersByKey, key, record));
+    keyLists[index]?.forEach((key) => appendToGroup(recordsByKey, key, record));
   });
   const repeatedKeys: [string, SourceRecord[]][] = [];
-  holdersByKey.forEach((holders, key) => {
-    if (holders.length > 1) repeatedKeys.push([key, holders]);
+  recordsByKey.forEach((members, key) => {
+    if (members.length > 1) repeatedKeys.push([key, members]);
   });
 
   const clusters = new DisjointSets();
@@ -79,33 +79,33 @@ export function matchByKeys(
   }
 
   const leftovers = new Set<SourceRecord>();
-  for (const [key, holders] of repeatedKeys) {
-    clusters.joinMembers(holders.map((record) => record.id));
+  for (const [key, members] of repeatedKeys) {
+    clusters.joinMembers(members.map((record) => record.id));
     if (!key.startsWith(SERIAL_KEY_PREFIX)) continue;
-    for (const nodes of listSameScopeHolders(holders)) {
-      const survivor = findSurvivingTwin(nodes, `${nodes[0]?.source}:${key}`, context);
+    for (const nodes of listSameScopeRecords(members)) {
+      const activeNode = findActiveDuplicate(nodes, `${nodes[0]?.source}:${key}`, context);
       for (const node of nodes) {
-        if (!survivor || node === survivor || areKeptApart(decisions, node.id, survivor.id))
+        if (!activeNode || node === activeNode || areKeptApart(decisions, node.id, activeNode.id))
           continue;
         leftovers.add(node);
-        groups.joinRecords(survivor, node);
+        groups.joinRecords(activeNode, node);
       }
     }
   }
 
-  const sharedKeyPartners = new Map<SourceRecord, SourceRecord | undefined>();
-  for (const [, allHolders] of repeatedKeys) {
-    const holders = allHolders.filter((record) => !leftovers.has(record));
-    const conflicts = listSameScopeHolders(holders);
+  const conflictsByRecord = new Map<SourceRecord, SourceRecord | undefined>();
+  for (const [, keyRecords] of repeatedKeys) {
+    const members = keyRecords.filter((record) => !leftovers.has(record));
+    const conflicts = listSameScopeRecords(members);
     for (const conflict of conflicts) {
       conflict.forEach((record, index) =>
-        sharedKeyPartners.set(record, conflict[index === 0 ? 1 : 0]),
+        conflictsByRecord.set(record, conflict[index === 0 ? 1 : 0]),
       );
     }
     if (conflicts.length > 0) continue;
     // Every pair is tried, since the user may have split any one holder off.
-    holders.forEach((record, index) => {
-      holders.slice(0, index).forEach((earlier) => groups.joinAcrossScopes(earlier, record));
+    members.forEach((record, index) => {
+      members.slice(0, index).forEach((earlier) => groups.joinAcrossScopes(earlier, record));
     });
   }
 
@@ -119,7 +119,7 @@ export function matchByKeys(
       groupId: group.id,
       groupScopeMask: group.scopeMask,
       leftover: leftovers.has(record),
-      sharedKeyRecordId: sharedKeyPartners.get(record)?.id ?? null,
+      sharedKeyRecordId: conflictsByRecord.get(record)?.id ?? null,
       nameCandidateIds: [],
       candidateHasSameModel: false,
     };

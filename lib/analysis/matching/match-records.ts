@@ -91,12 +91,14 @@ export function matchRecords(
   changedNames.delete('');
   groupBy(matchedRecords, ({ match }) =>
     changedNames.has(match.nameKey) ? match.nameKey : null,
-  ).forEach((namesakes) => {
-    const groupId = namesakes[0]?.match.groupId;
+  ).forEach((sameNameEntries) => {
+    const groupId = sameNameEntries[0]?.match.groupId;
     if (
-      namesakes.some(({ match }) => match.groupId !== groupId || match.nameCandidateIds.length > 0)
+      sameNameEntries.some(
+        ({ match }) => match.groupId !== groupId || match.nameCandidateIds.length > 0,
+      )
     ) {
-      assignNameCandidates(namesakes, context.decisions);
+      assignNameCandidates(sameNameEntries, context.decisions);
     }
   });
   return { matchedRecords, rematchedRecordCount: newMatches.length };

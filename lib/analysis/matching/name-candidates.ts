@@ -23,12 +23,12 @@ function haveSameModel(first: SourceRecord, second: SourceRecord): boolean {
 
 /** Replaces each entry's match with one that lists its candidates. `namesakes` all have one name. */
 export function assignNameCandidates(
-  namesakes: MatchedRecord[],
+  sameNameEntries: MatchedRecord[],
   decisions: readonly MatchDecision[],
 ): void {
   // Bucketing by scope keeps the cost linear when a source has many devices of one name.
   const buckets = [
-    ...groupBy(namesakes, ({ match }) => (match.leftover ? null : match.groupScopeMask)),
+    ...groupBy(sameNameEntries, ({ match }) => (match.leftover ? null : match.groupScopeMask)),
   ];
   for (const [scopeMask, entries] of buckets) {
     const others = buckets.flatMap(([otherMask, otherEntries]) =>

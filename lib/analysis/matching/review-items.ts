@@ -34,11 +34,13 @@ export function listReviewItems(records: readonly SourceRecord[]): ReviewItem[] 
     ),
   );
 
-  const keyHolders = recordsByReason.get('shared_key') ?? [];
+  const sharedKeyRecords = recordsByReason.get('shared_key') ?? [];
   const conflicts = new DisjointSets();
-  keyHolders.forEach((record) => conflicts.joinMembers([record.id, ...record.candidateRecordIds]));
+  sharedKeyRecords.forEach((record) =>
+    conflicts.joinMembers([record.id, ...record.candidateRecordIds]),
+  );
   const sharedKeyItems = [
-    ...groupBy(keyHolders, ({ id }) => conflicts.findRepresentative(id)).values(),
+    ...groupBy(sharedKeyRecords, ({ id }) => conflicts.findRepresentative(id)).values(),
   ].map((holders) => createReviewItem('shared_key', holders));
 
   const keylessItems = (recordsByReason.get('no_key') ?? []).map((record) =>

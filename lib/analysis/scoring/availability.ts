@@ -88,7 +88,7 @@ export function findRestarts(watchedDevices: readonly WatchedDevice[]): TimeRang
       devices.some((device) => device.isWifiOrEthernet);
     const isRestart =
       dropped.length >= THRESHOLDS.restartMinDeviceCount &&
-      dropped.length / available.length >= THRESHOLDS.restartShare &&
+      dropped.length / available.length >= THRESHOLDS.restartFraction &&
       (hasIpDevice(dropped) || !hasIpDevice(available));
     return isRestart ? [range] : [];
   });

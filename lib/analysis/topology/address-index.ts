@@ -18,13 +18,13 @@ export function buildAddressEntries(
   profiles: readonly DeviceProfile[],
   routerLabels: readonly RouterLabel[],
 ): AddressEntry[] {
-  const tiedAddresses = new Map(
+  const addressesByBorderRouterId = new Map(
     routerLabels.map((label) => [label.borderRouterDeviceId, label.extAddress]),
   );
   return profiles.map(({ device, allRecords }) => {
     const extAddresses = allRecords
       .map((record) => record.rawKeys.extAddress)
-      .concat(tiedAddresses.get(device.id) ?? null)
+      .concat(addressesByBorderRouterId.get(device.id) ?? null)
       .filter((address, index, addresses) => addresses.indexOf(address) === index)
       .filter(isUsableHexKey);
     const { id: deviceId, networkId, rloc16 } = device;
@@ -33,7 +33,7 @@ export function buildAddressEntries(
 }
 
 function findOnlyEntry(entries: AddressEntry[]): AddressEntry | undefined {
-  // An RLOC16 is handed out again once its holder has left the mesh.
+  // An RLOC16 is reassigned after its node detaches.
   const candidates = entries.length > 1 ? entries.filter((entry) => !entry.isOffline) : entries;
   return candidates.length === 1 ? candidates[0] : undefined;
 }
@@ -52,7 +52,7 @@ export class AddressIndex {
         appendToGroup(this.entriesByAddress, this.normalizeAddress(address), entry);
       });
     });
-    const isUnique = (address: string): boolean => this.listHolders(address).length === 1;
+    const isUnique = (address: string): boolean => this.listEntriesByAddress(address).length === 1;
     entries.forEach((entry) => {
       if (entry.rloc16 !== null && !entry.extAddresses.some(isUnique)) {
         appendToGroup(this.addresslessEntriesByRloc16, entry.rloc16, entry);
@@ -65,7 +65,7 @@ export class AddressIndex {
     return this.hasRoundedValues ? roundToDouble(address).toString(16).padStart(16, '0') : address;
   }
 
-  private listHolders(address: string): AddressEntry[] {
+  private listEntriesByAddress(address: string): AddressEntry[] {
     return this.entriesByAddress.get(this.normalizeAddress(address)) ?? [];
   }
 
@@ -85,7 +85,7 @@ export class AddressIndex {
 
   /** The id of the device that `row` describes, or an id for it as an unidentified node. */
   resolveRow(row: NeighborRow, reporter: AddressEntry): string {
-    const holders = row.extAddress === null ? [] : this.listHolders(row.extAddress);
+    const holders = row.extAddress === null ? [] : this.listEntriesByAddress(row.extAddress);
     const entry =
       holders.length === 1 && holders[0] !== reporter
         ? holders[0]

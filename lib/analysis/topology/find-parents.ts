@@ -58,7 +58,7 @@ export function findParents(
   });
 
   const parentIds = new Map<string, string>();
-  // A parent drops a dead child from its table, so the previous scan may be all that knows of it.
+  // A parent drops an unreachable child from its table, so the previous scan may be all that knows of it.
   previousRoutes.forEach(({ deviceId, nextHopDeviceId }) => {
     if (
       nextHopDeviceId &&

@@ -45,7 +45,7 @@ function extendPaths(
       const cost = path.cost + linkCost;
       const known = paths.get(vertex.device.id);
       if (cost === Infinity || (known && known.cost < cost) || !isUsable(vertex.device)) return;
-      // Of two equal last known routes, the one through a dead router explains the outage.
+      // Of two equal last known routes, the one through an unreachable router explains the outage.
       const tieRank = nextHop.reachable === false ? 0 : linkCost;
       const candidate = {
         vertex,

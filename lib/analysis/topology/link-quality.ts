@@ -2,7 +2,7 @@ import type { LinkMetrics } from '@/lib/model/thread';
 
 import { THRESHOLDS } from '../thresholds';
 
-const { weakRssi, weakLqi, weakFrameErrorRate, harmfulMessageErrorRate, doubtfulRssiDifference } =
+const { weakRssi, weakLqi, weakFrameErrorRate, harmfulMessageErrorRate, maxRssiDeviation } =
   THRESHOLDS;
 
 export function hasWeakLqi({ lqi }: Pick<LinkMetrics, 'lqi'>): boolean {
@@ -26,13 +26,11 @@ export function isHarmfulLink(metrics: LinkMetrics): boolean {
 }
 
 /** Some battery remotes report an average far from any real reading. */
-export function hasDoubtfulRssi({
+export function hasInconsistentRssi({
   avgRssi,
   lastRssi,
 }: Pick<LinkMetrics, 'avgRssi' | 'lastRssi'>): boolean {
-  return (
-    avgRssi !== null && lastRssi !== null && Math.abs(avgRssi - lastRssi) > doubtfulRssiDifference
-  );
+  return avgRssi !== null && lastRssi !== null && Math.abs(avgRssi - lastRssi) > maxRssiDeviation;
 }
 
 const LOWEST_RSSI = -128;
@@ -52,7 +50,9 @@ export function getSignalLevel(
   metrics: Pick<LinkMetrics, 'avgRssi' | 'lastRssi' | 'lqi'>,
 ): SignalLevel {
   const { lqi } = metrics;
-  const rssi = hasDoubtfulRssi(metrics) ? metrics.lastRssi : (metrics.avgRssi ?? metrics.lastRssi);
+  const rssi = hasInconsistentRssi(metrics)
+    ? metrics.lastRssi
+    : (metrics.avgRssi ?? metrics.lastRssi);
   if (hasWeakSignal({ avgRssi: rssi, lqi })) return 'weak';
   if (rssi === null && lqi === null) return 'unknown';
   if (rssi === null) return lqi === 3 ? 'good' : 'fair';

@@ -27,7 +27,7 @@ export function buildRouterGraph(
     const to = from && verticesById.get(link.toDeviceId);
     if (from) from.hasTable = true;
     if (!from || !to) return;
-    // A dead router's last route rows may already have given up on the links that it had.
+    // An unreachable router's last route rows may already have given up on the links that it had.
     const lqiOut = link.lastKnown && link.lqiOut === 0 ? null : link.lqiOut;
     const rowLqi = Math.min(link.lqi ?? UNKNOWN_LQI, lqiOut ?? 3);
     // A row decays to 0 once its neighbour is dead, which says nothing of the link that they had.

@@ -23,7 +23,7 @@ export function listReporterIds(report: ScanReport, deviceId: string): string[] 
 }
 
 /** Border routers of the network that no current table lists, so `router` may be one of them. */
-export function listTieCandidates(report: ScanReport, router: Device): Device[] {
+export function listAssociationCandidates(report: ScanReport, router: Device): Device[] {
   return report.devices.filter(
     (device) =>
       device.isBorderRouter &&
@@ -51,14 +51,16 @@ function proposeFromNeighbors(
   labels: readonly RouterLabel[],
   router: Device,
 ): LabelProposal | null {
-  const strangers = report.devices.filter((device) => device.unidentified && isRouter(device));
+  const unidentifiedRouters = report.devices.filter(
+    (device) => device.unidentified && isRouter(device),
+  );
   for (const label of labels) {
     const getSimilarity = (device: Device): number =>
       measureSimilarity(label.neighborDeviceIds, listReporterIds(report, device.id));
     const similarity = getSimilarity(router);
     const isBestMatch =
       similarity >= MIN_NEIGHBOR_SIMILARITY &&
-      strangers.every((other) => other === router || getSimilarity(other) < similarity);
+      unidentifiedRouters.every((other) => other === router || getSimilarity(other) < similarity);
     if (isBestMatch && !isAddressListed(report, label.extAddress)) {
       const { name, borderRouterDeviceId, extAddress } = label;
       return { name, borderRouterDeviceId, basis: 'same_neighbors', replacedAddress: extAddress };
@@ -68,7 +70,7 @@ function proposeFromNeighbors(
 }
 
 function proposeFromLeader(report: ScanReport, router: Device): LabelProposal | null {
-  const leader = listTieCandidates(report, router).find(
+  const leader = listAssociationCandidates(report, router).find(
     (device) => device.threadRole === 'leader' && device.reachable,
   );
   const hasLeaderLocator = report.sourceRecords.some(

@@ -40,7 +40,7 @@ export interface AssistantContext {
   /** The start of the facts that answer the question, short enough to show in place of a reply. */
   plainFacts: Fact[];
   /** A list that answers the question did not fit. */
-  hasCutList: boolean;
+  hasTruncatedList: boolean;
 }
 
 function formatPrompt(
@@ -85,7 +85,7 @@ export function buildContext(report: ScanReport, question: string, query: Query)
     plainFacts: listFacts(
       main.map(({ section, items }) => ({ section, items: items.slice(0, MAX_PLAIN_ITEM_COUNT) })),
     ),
-    hasCutList: main.some(isCut),
+    hasTruncatedList: main.some(isCut),
   };
 }
 

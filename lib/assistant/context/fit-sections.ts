@@ -25,7 +25,7 @@ export function listSectionLines(fitted: FittedSection): string[] {
 
 /**
  * Fits tiers of sections into `maxLength` characters. Every summary comes first, then the items of
- * one tier after another. Within a tier, sections take turns, so one long list cannot exclude the rest.
+ * one tier after another. Within a tier, sections are filled round-robin, so one long list cannot exclude the rest.
  */
 export function fitSections(tiers: readonly FactSection[][], maxLength: number): FittedSection[] {
   let remainingLength = maxLength;

@@ -3,7 +3,7 @@ import { stemmer } from 'stemmer';
 import type { DeviceIndex } from './device-index';
 import { getLexicon } from './lexicon';
 import {
-  isKeySlip,
+  isAdjacentKeyTypo,
   isOmission,
   isOneEdit,
   isTransposition,
@@ -18,7 +18,7 @@ import {
 const TYPO_KINDS: { isTypo: TypoTest; minLength: number; minHomeWordLength: number }[] = [
   { isTypo: isTransposition, minLength: 3, minHomeWordLength: 3 },
   { isTypo: isOmission, minLength: 4, minHomeWordLength: 3 },
-  { isTypo: isKeySlip, minLength: 5, minHomeWordLength: 4 },
+  { isTypo: isAdjacentKeyTypo, minLength: 5, minHomeWordLength: 4 },
   { isTypo: isOneEdit, minLength: 7, minHomeWordLength: 5 },
   { isTypo: isTwoEdits, minLength: 9, minHomeWordLength: 8 },
 ];

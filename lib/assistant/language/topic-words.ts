@@ -45,7 +45,7 @@ export const TOPIC_WORDS: Record<Topic, { specific: string; general: string }> =
   signal: {
     specific: `signal rssi lqi dbm weak_link weakest_link link_quality interference interfere interfering
       frame_error error_rate packet_loss dead_spot dead_zone weak_spot black_spot blind_spot
-      connection connectivity laggy repeater`,
+      connection connectivity laggy repeater put_a_new add_a_new place_a_new`,
     general: `weak weaker weakest slow slower slowest slowly lag sluggish delay latency late faint
       poor poorest patchy spotty shaky marginal link distance reception range strength strong
       stronger where_should where_to_put airtime ghz borderline too_far secs seconds_to hanging_on takes_forever takes_ages ages so_long react responsive struggle retry loss lose

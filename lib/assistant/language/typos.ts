@@ -35,7 +35,7 @@ export const isTransposition: TypoTest = (typed, intended) => {
 };
 
 /** A neighbouring key was hit in place of, or as well as, the intended one. */
-export const isKeySlip: TypoTest = (typed, intended) => {
+export const isAdjacentKeyTypo: TypoTest = (typed, intended) => {
   if (intended.length > typed.length || !isOneEdit(typed, intended)) return false;
   const index = findFirstDifference(typed, intended);
   return (

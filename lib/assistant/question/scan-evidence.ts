@@ -25,7 +25,7 @@ const FOREIGN_WORD_PENALTY = 4;
 const UNKNOWN_SUBJECT_PENALTY = 3;
 const UNKNOWN_NOUN_PENALTY = 2;
 const UNKNOWN_WORD_PENALTY = 1;
-/** A long, chatty question about a device stays in scope however many of its words are unknown. */
+/** A long question about a device stays in scope however many of its words are unknown. */
 const MAX_UNKNOWN_PENALTY = 3;
 const DECISIVE_CLAUSE_MARGIN = 2.5;
 
@@ -125,7 +125,7 @@ export function hasScanEvidence(terms: readonly Term[], isFollowUp: boolean): bo
   const minEvidence = isFollowUp || hasImpliedSubject(terms) ? IMPLIED_SUBJECT_WEIGHT : 0;
   if (computeMargin(terms, minEvidence) > 0) return true;
 
-  // One clause can carry a question whose other clauses tell a story.
+  // One in-scope clause is sufficient.
   const hasOtherSubject = terms.some(
     (term, index) =>
       term.type === 'foreign' || getUnknownPenalty(term, index, terms) >= UNKNOWN_NOUN_PENALTY,

@@ -4,7 +4,7 @@ import { listUnique } from '@/lib/util/collections';
 
 import { hasFalseAllClear, hasFalseDeviceClaim } from './claims';
 import { hasUnknownFigure } from './figure-sources';
-import { type ContextNames, hasInventedName, hasInventedNoun, resolveMentions } from './names';
+import { type ContextNames, hasUngroundedName, hasUngroundedNoun, resolveMentions } from './names';
 import type { AssistantContext } from '../context/build-context';
 import { unquoteSentence } from '../context/quoted-report';
 import { buildDeviceIndex } from '../language/device-index';
@@ -20,7 +20,7 @@ export type ReplyFault =
 
 export type ReplyCheck = { fault: ReplyFault } | { fault: null; text: string; deviceIds: string[] };
 
-/** Checks a reply against its context. A sound reply comes back without tags, and with device ids. */
+/** Checks a reply against its context. A valid reply is returned without tags, and with device ids. */
 export function checkReply(
   report: ScanReport,
   context: AssistantContext,
@@ -47,7 +47,7 @@ export function checkReply(
 
   const words = splitWords(text);
   const terms = resolveMentions(parseTerms(words, index), index, names);
-  if (!terms || hasInventedName(text, names) || hasInventedNoun(terms, names))
+  if (!terms || hasUngroundedName(text, names) || hasUngroundedNoun(terms, names))
     return { fault: 'unknown_name' };
 
   const sentences = splitTerms(terms, (word) => word === SENTENCE_BREAK);

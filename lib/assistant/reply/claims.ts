@@ -64,8 +64,8 @@ export function hasFalseDeviceClaim(
 
 /** Whether `text` says that all is well although the facts that answer the question do not. */
 export function hasFalseAllClear(text: string, mainFacts: readonly Fact[]): boolean {
-  const reportsTrouble = (fact: Fact): boolean =>
+  const isFaultFact = (fact: Fact): boolean =>
     /\b(Problem|Warning):/.test(fact.text) ||
     (fact.deviceIds.length > 0 && /\b(offline|weak)\b/.test(fact.text));
-  return ALL_CLEAR.test(text) && mainFacts.some(reportsTrouble);
+  return ALL_CLEAR.test(text) && mainFacts.some(isFaultFact);
 }

@@ -8,7 +8,7 @@ export interface ParsedFact {
 }
 
 /** The terms ahead of the first device name. They speak of the home, not of a device. */
-function getOpening(terms: readonly Term[]): readonly Term[] {
+function getLeadingTerms(terms: readonly Term[]): readonly Term[] {
   const nameIndex = terms.findIndex((term) => term.type === 'name');
   return nameIndex < 0 ? terms : terms.slice(0, nameIndex);
 }
@@ -36,11 +36,11 @@ export function hasUnknownFigure(
   initialSubjectIds: readonly string[],
 ): boolean {
   const factOpenings = facts
-    .map((fact) => getOpening(fact.terms))
+    .map((fact) => getLeadingTerms(fact.terms))
     .map((opening) => ({ topics: listTopics(opening), figures: listFigures(opening) }));
   let subjectIds = initialSubjectIds;
   return sentences.some((sentence) => {
-    const opening = getOpening(sentence);
+    const opening = getLeadingTerms(sentence);
     if (opening.length < sentence.length) subjectIds = listNamedIds(sentence);
     const topics = listTopics(opening);
     const deviceFigures = facts

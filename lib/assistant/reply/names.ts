@@ -29,14 +29,14 @@ function isForeignTerm(term: Term, names: ContextNames): boolean {
 }
 
 /** Whether `text` writes like a name a word that is in neither the context nor the lexicon. */
-export function hasInventedName(text: string, names: ContextNames): boolean {
+export function hasUngroundedName(text: string, names: ContextNames): boolean {
   return (text.match(NAME_LIKE_TEXT) ?? []).some((nameLike) =>
     groupIntoTerms(splitWords(nameLike)).some((term) => isForeignTerm(term, names)),
   );
 }
 
 /** Whether such a word is a subject or a definite noun, as in "restart the aquarium pump". */
-export function hasInventedNoun(terms: readonly Term[], names: ContextNames): boolean {
+export function hasUngroundedNoun(terms: readonly Term[], names: ContextNames): boolean {
   return terms.some((term, index) => {
     if (!isForeignTerm(term, names)) return false;
     const next = terms[index + 1];

@@ -57,7 +57,9 @@ const LABEL_RULES = {
 } satisfies Record<string, LabelRule>;
 
 /** A border router is always named, if need be this far away and outside its island. */
-const LAST_RESORT_CALLOUT_GAP = 320;
+const FALLBACK_CALLOUT_GAP = 320;
+/** The widths to which a border router's name is cut, in turn, when it fits nowhere. */
+const FALLBACK_LABEL_WIDTHS = [64, 44, 30];
 /** From this radius the user has zoomed in to read names, so any node may have a callout. */
 const CLOSE_UP_RADIUS = 20;
 const CLOSE_UP_CALLOUT_GAP = 90;
@@ -113,7 +115,7 @@ function reserveCallout(placer: LabelPlacer, request: LabelRequest, rule: LabelR
     isCloseUp ? CLOSE_UP_CALLOUT_GAP : rule.maxCalloutGap,
   );
   if (rect || rule !== LABEL_RULES.borderRouter) return rect;
-  return placer.reserveCalloutRect({ ...request, frame: placer.area }, LAST_RESORT_CALLOUT_GAP);
+  return placer.reserveCalloutRect({ ...request, frame: placer.area }, FALLBACK_CALLOUT_GAP);
 }
 
 interface NodeLabelOptions {
@@ -147,17 +149,21 @@ export function placeNodeLabels(
         first.rule.rank - second.rule.rank || second.circle.radius - first.circle.radius,
     )
     .flatMap(({ node, circle, frame, rule }): PlacedLabel[] => {
-      const content = { text: getText(node), variant: getLabelVariant(scene, node) };
-      const request = { circle, frame, size: measureLabel(content) };
-      const adjacentRect = placer.reserveAdjacentRect(
-        request,
-        edgeEndsByNode.get(node.index) ?? [],
-      );
-      const rect = adjacentRect ?? reserveCallout(placer, request, rule);
-      if (!rect) return [];
-      const pivot = getNearestPointInRect(rect, circle);
-      const angle = Math.atan2(pivot.y - circle.y, pivot.x - circle.x);
-      const calloutStart = adjacentRect ? null : getPolarPoint(circle, circle.radius, angle);
-      return [{ content, nodeIndex: node.index, rect, pivot, calloutStart }];
+      const fallbackWidths = rule === LABEL_RULES.borderRouter ? FALLBACK_LABEL_WIDTHS : [];
+      for (const maxWidth of [undefined, ...fallbackWidths]) {
+        const content = { text: getText(node), variant: getLabelVariant(scene, node), maxWidth };
+        const request = { circle, frame, size: measureLabel(content) };
+        const adjacentRect = placer.reserveAdjacentRect(
+          request,
+          edgeEndsByNode.get(node.index) ?? [],
+        );
+        const rect = adjacentRect ?? reserveCallout(placer, request, rule);
+        if (!rect) continue;
+        const pivot = getNearestPointInRect(rect, circle);
+        const angle = Math.atan2(pivot.y - circle.y, pivot.x - circle.x);
+        const calloutStart = adjacentRect ? null : getPolarPoint(circle, circle.radius, angle);
+        return [{ content, nodeIndex: node.index, rect, pivot, calloutStart }];
+      }
+      return [];
     });
 }

@@ -6,7 +6,7 @@ import { PartialLayout } from './partial-layout';
 import { getAnchorKey, type SavedLayout } from './saved-layout';
 
 /** When more nodes than both of these came, went or moved, a new layout reads better. */
-const MAX_CHANGED_SHARE = 0.25;
+const MAX_CHANGED_FRACTION = 0.25;
 const MAX_CHANGED_COUNT = 2;
 
 /** Returns null when the graph changed too much for `saved` to be of use. */
@@ -26,7 +26,7 @@ function extendSavedLayout(graph: MapGraph, saved: SavedLayout): MapLayout | nul
     if (!partial.hasIsland(island) && island.nodes.length > MAX_CHANGED_COUNT) return null;
   }
   const unusedCount = saved.positions.length - (graph.nodes.length - pending.length);
-  const maxChangeCount = Math.max(MAX_CHANGED_COUNT, MAX_CHANGED_SHARE * graph.nodes.length);
+  const maxChangeCount = Math.max(MAX_CHANGED_COUNT, MAX_CHANGED_FRACTION * graph.nodes.length);
   if (Math.max(pending.length, unusedCount) > maxChangeCount) return null;
 
   const parents = pending.filter(({ node }) => node.parentIndex === null);

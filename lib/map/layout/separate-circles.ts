@@ -1,7 +1,7 @@
 import type { Circle } from '../geometry';
 
 const MAX_PASS_COUNT = 40;
-/** Pushing a pair slightly past contact settles a crowd in far fewer passes. */
+/** Overshooting the contact distance converges in far fewer passes. */
 const OVERSHOOT = 3;
 
 /** Calls `visit` for each overlapping pair, and returns whether there was one. */

@@ -41,7 +41,7 @@ async function decodeDiagnostics(
   return { ...result, issues: result.issues.map((issue) => ({ ...issue, fileName })) };
 }
 
-/** Reads files one at a time, to bound memory. A bad file costs only itself. */
+/** Reads files one at a time, to bound memory. An invalid file is rejected, and the rest are read. */
 export async function readFiles(
   files: readonly PickedFile[],
   computeSha256: CryptoAccess['computeSha256'],

@@ -5,7 +5,7 @@ import type { Credentials } from './credentials';
 import type { LocalOnlyGate } from './local-only-gate';
 
 export interface ClientTimings {
-  /** How long a host may stay silent. */
+  /** The maximum interval without received data. */
   idleTimeoutMs: number;
   /** Border router discovery has no end marker, so it is listened to for this long. */
   discoveryDurationMs: number;

@@ -31,8 +31,8 @@ function convertFailure(failure: unknown): Error {
 /** The library's own handshake needs a global WebSocket, and cannot be aborted. */
 function authenticateSocket(socket: WebSocket, token: string): Promise<void> {
   return new Promise((resolve, reject) => {
-    const rejectWith = (code: SourceIssueCode): void => reject(new SourceError({ code }));
-    socket.onerror = socket.onclose = () => rejectWith('websocket_blocked');
+    const rejectWithCode = (code: SourceIssueCode): void => reject(new SourceError({ code }));
+    socket.onerror = socket.onclose = () => rejectWithCode('websocket_blocked');
     socket.onmessage = (event: MessageEvent<string>) => {
       try {
         const { type } = JSON.parse(event.data) as { type: unknown };
@@ -40,9 +40,9 @@ function authenticateSocket(socket: WebSocket, token: string): Promise<void> {
           return socket.send(JSON.stringify({ type: 'auth', access_token: token }));
         socket.onmessage = null;
         if (type === 'auth_ok') resolve();
-        else rejectWith(type === 'auth_invalid' ? 'token_rejected' : 'reply_unexpected');
+        else rejectWithCode(type === 'auth_invalid' ? 'token_rejected' : 'reply_unexpected');
       } catch {
-        rejectWith('reply_unexpected');
+        rejectWithCode('reply_unexpected');
       }
     };
   });

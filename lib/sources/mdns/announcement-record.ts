@@ -47,7 +47,7 @@ export function createAnnouncementRecord(
   const extPanId = borderRouter?.thread.extPanId ?? null;
   const fabricIds = listUnique(memberships.map((membership) => membership.fabricScope));
 
-  // `reachable` stays null: border routers answer for a dead node until its lease expires.
+  // `reachable` stays null: border routers answer for an unreachable node until its lease expires.
   return createRecord('discovery', 'announcement', hostLabel ?? firstNodeKey, {
     rawKeys: { extAddress, matterNodeKeys },
     transport: isThreadNode ? 'thread' : null,

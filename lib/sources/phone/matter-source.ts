@@ -16,7 +16,7 @@ const SKIPPED_READING: NodeReading = {
   outcomesByClusterId: new Map(),
 };
 
-/** A node that was never read may be sleepy. One that Apple Home has lost gets no extra time. */
+/** A node that was never read may be sleepy. One that Apple Home lists as unreachable gets no extra time. */
 function getReadTimeoutMs(plan: NodePlan, timings: ReadTimings): number {
   const mayBeSleepy = plan.isSleepy || !plan.knownRecord?.transport;
   return mayBeSleepy && plan.isReachableInHomeKit

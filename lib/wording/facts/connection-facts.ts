@@ -26,10 +26,10 @@ export const describeSignalFact: DeviceFact = (report, device) => {
     return `The connection of ${device.displayName} was not measured.`;
 
   const verb = device.reachable === false ? 'last connected' : 'connects';
-  const way = nextHop
+  const routeText = nextHop
     ? `through ${nextHop.device.displayName}`
     : `over ${HOP_MEDIUM_LABELS[hop.medium]}`;
-  const connection = `${device.displayName} ${verb} ${way}`;
+  const connection = `${device.displayName} ${verb} ${routeText}`;
   if (!hop.signal) return `${connection}. Its signal was not measured.`;
 
   const [link] = nextHop ? findLinksBetween(report.links, device.id, nextHop.device.id) : [];

@@ -18,6 +18,7 @@ import {
   getCertaintyLabel,
   listScanCaveats,
 } from '../mesh';
+import { listCoverageCaveats } from '../scan-coverage';
 import { describeSourceIssues, SOURCE_STATE_LABELS } from '../sources';
 import { createScopeFilter, createSection, type FactScope, type FactSection } from './fact-section';
 import { findWeakConnections } from './mesh-lists';
@@ -129,6 +130,7 @@ export function listSources({ report }: FactScope): FactSection {
         `${SOURCE_LABELS[channel]}: ${SOURCE_STATE_LABELS[state].toLowerCase()}, ${formatCount(recordCount, 'record')}.`,
     ),
     ...describeSourceIssues(sourceStatuses),
+    ...listCoverageCaveats(report),
     ...listScanCaveats(report),
   ]);
 }

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { indexProblemKinds } from '@/lib/analysis/scoring/attention';
 import type { Device } from '@/lib/model/device';
 import { indexScores } from '@/lib/model/report-index';
 import type { ScanReport } from '@/lib/model/scan';
 import { describeReachability, describeRole } from '@/lib/wording/devices';
+import { CULPRIT_LABELS } from '@/lib/wording/findings';
 import { joinDetails } from '@/lib/wording/format';
 import { colors } from '@/src/design-system/colors';
 import { layout } from '@/src/design-system/layout';
@@ -48,21 +50,29 @@ export function DeviceRow({
       device.muted && 'Muted',
       isStale && 'Stale',
     ]);
+  const problemKind = indexProblemKinds(report.findings).get(device.id);
+  const problem =
+    device.reachable !== false && problemKind ? CULPRIT_LABELS[problemKind] : undefined;
   const spokenScore = score?.grade ? `score ${score.score}, grade ${score.grade}` : 'no score';
   return (
     <Touchable
       testID="device-row"
-      aria-label={`${device.displayName}, ${describeReachability(device)}, ${subtitle}, ${spokenScore}`}
+      aria-label={`${device.displayName}, ${describeReachability(device)}, ${joinDetails([problem, subtitle])}, ${spokenScore}`}
       onPress={onPress ?? (() => navigation.push('DeviceDetail', { deviceId: device.id }))}
       style={[layout.row, outlined && styles.outlined]}
     >
-      <Dot color={getReachabilityColor(device)} />
+      <Dot color={problem ? colors.caution : getReachabilityColor(device)} />
       <View style={layout.fill}>
         <AppText variant="strong">{device.displayName}</AppText>
         <AppText variant="detail">
           {device.reachable === false && (
-            <AppText variant="label" color={colors.trouble}>
+            <AppText variant="label" color={colors.error}>
               Offline ·{' '}
+            </AppText>
+          )}
+          {problem !== undefined && (
+            <AppText variant="label" color={colors.caution}>
+              {problem} ·{' '}
             </AppText>
           )}
           {subtitle}

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { findOutdatedFindingDate } from '@/lib/analysis/scoring/scan-coverage';
 import type { Finding } from '@/lib/model/finding';
 import type { ScanReport } from '@/lib/model/scan';
+import { formatShortDate } from '@/lib/wording/calendar';
 import { describeFinding } from '@/lib/wording/findings';
 import { SEVERITY_LABELS } from '@/lib/wording/labels';
 import { SEVERITY_COLORS } from '@/src/design-system/colors';
@@ -25,6 +27,7 @@ export function FindingCard({ report, finding, pressable = true }: FindingCardPr
   const navigation = useAppNavigation();
   const { title, action } = describeFinding(report, finding);
   const { severity, dismissed } = finding;
+  const outdatedAt = findOutdatedFindingDate(report, finding);
   return (
     <Card
       testID="finding-card"
@@ -36,6 +39,7 @@ export function FindingCard({ report, finding, pressable = true }: FindingCardPr
       <View style={layout.row}>
         <View style={[layout.wrappingRow, layout.fill]}>
           <Pill label={SEVERITY_LABELS[severity]} color={SEVERITY_COLORS[severity]} />
+          {outdatedAt !== null && <Pill label={`As of ${formatShortDate(outdatedAt)}`} />}
           {dismissed && <Pill label="Dismissed" />}
         </View>
         {pressable && <Icon name="chevron-right" />}

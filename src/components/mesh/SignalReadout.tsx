@@ -1,8 +1,13 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { getSignalLevel, type SignalLevel } from '@/lib/analysis/topology/link-quality';
+import {
+  getSignalLevel,
+  hasInconsistentRssi,
+  type SignalLevel,
+} from '@/lib/analysis/topology/link-quality';
 import type { LinkMetrics } from '@/lib/model/thread';
+import { formatRssi } from '@/lib/wording/format';
 import { describeRssi, SIGNAL_LABELS } from '@/lib/wording/links';
 import { SIGNAL_COLORS } from '@/src/design-system/colors';
 import { layout } from '@/src/design-system/layout';
@@ -32,6 +37,9 @@ export function SignalReadout({
       <AppText variant="label" color={color}>
         {describeRssi(metrics)} · {SIGNAL_LABELS[level]}
       </AppText>
+      {metrics.lastRssi !== null && hasInconsistentRssi(metrics) && (
+        <AppText variant="detail">doubtful, last {formatRssi(metrics.lastRssi)}</AppText>
+      )}
     </View>
   );
 }

@@ -4,7 +4,7 @@ import { colors } from '@/src/design-system/colors';
 import type { IconName } from '../ui/Icon';
 
 export function getReachabilityColor({ reachable, observed }: Device): string {
-  if (reachable === false) return colors.trouble;
+  if (reachable === false) return colors.error;
   return reachable && observed ? colors.accent : colors.unknownText;
 }
 

@@ -15,7 +15,7 @@ const LABEL_COLORS = {
   primary: colors.onAccent,
   secondary: colors.textStrong,
   plain: colors.information,
-  destructive: colors.trouble,
+  destructive: colors.error,
 };
 
 export type ButtonWeight = keyof typeof LABEL_COLORS;
@@ -84,6 +84,6 @@ const styles = StyleSheet.create({
   },
   secondary: { borderColor: applyOpacity(colors.accent, 0.5) },
   plain: { borderWidth: 0, paddingVertical: spacing.sm },
-  destructive: { borderColor: applyOpacity(colors.trouble, 0.6) },
+  destructive: { borderColor: applyOpacity(colors.error, 0.6) },
   grow: { flexGrow: 1 },
 });

@@ -1,10 +1,24 @@
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
 
 import { useDialogStore } from '@/src/store/dialog-store';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Sheet } from './Sheet';
+import { SheetContent, type SheetProps } from './SheetContent';
+
+/** iOS refuses a modal while a sheet or picker is presented, and an overlay presents nothing. */
+function OverlaySheet(props: SheetProps): ReactNode {
+  return (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal>
+      <SheetContent {...props} />
+    </FullWindowOverlay>
+  );
+}
+
+const DialogSheet = Platform.OS === 'ios' ? OverlaySheet : Sheet;
 
 /** Shows the dialog store's current question or message. */
 export function DialogHost(): ReactNode {
@@ -12,7 +26,7 @@ export function DialogHost(): ReactNode {
   const closeDialog = useDialogStore((state) => state.closeDialog);
   if (!dialog) return null;
   return (
-    <Sheet title={dialog.title} onClose={() => closeDialog(null)}>
+    <DialogSheet title={dialog.title} onClose={() => closeDialog(null)}>
       <AppText>{dialog.message}</AppText>
       {dialog.choices.map((choice, index) => (
         <Button
@@ -22,6 +36,6 @@ export function DialogHost(): ReactNode {
           onPress={() => closeDialog(index)}
         />
       ))}
-    </Sheet>
+    </DialogSheet>
   );
 }

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { colors } from '@/src/design-system/colors';
 import { layout } from '@/src/design-system/layout';
@@ -12,7 +12,7 @@ const TONES = {
   information: { icon: 'info', color: colors.unknownText },
   success: { icon: 'check-circle', color: colors.accent },
   caution: { icon: 'alert-triangle', color: colors.caution },
-  error: { icon: 'alert-circle', color: colors.trouble },
+  error: { icon: 'alert-circle', color: colors.error },
 } as const;
 
 export function InlineMessage({
@@ -23,6 +23,10 @@ export function InlineMessage({
   tone?: keyof typeof TONES;
 }): ReactNode {
   const { icon, color } = TONES[tone];
+  useEffect(() => {
+    // The alert role alone makes no announcement on a phone.
+    if (tone === 'error' || tone === 'success') AccessibilityInfo.announceForAccessibility(text);
+  }, [text, tone]);
   return (
     <View role={tone === 'error' ? 'alert' : undefined} style={styles.row}>
       <View style={styles.icon}>

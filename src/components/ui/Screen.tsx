@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { layout } from '@/src/design-system/layout';
@@ -7,12 +7,22 @@ import { spacing } from '@/src/design-system/spacing';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 import { useContentPadding } from './use-content-padding';
 
+interface ScreenProps extends ScreenFrameProps {
+  /** The screen returns to its top whenever this changes. */
+  scrollResetKey?: number;
+}
+
 /** A screen that scrolls as one column of cards. */
-export function Screen({ children, ...frameProps }: ScreenFrameProps): ReactNode {
+export function Screen({ children, scrollResetKey, ...frameProps }: ScreenProps): ReactNode {
   const padding = useContentPadding();
+  const scrollView = useRef<ScrollView>(null);
+  useEffect(() => {
+    scrollView.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollResetKey]);
   return (
     <ScreenFrame {...frameProps}>
       <ScrollView
+        ref={scrollView}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[layout.column, styles.content, padding]}
       >

@@ -12,7 +12,7 @@ function ScreenFailure({ resetErrorBoundary }: FallbackProps): ReactNode {
     <Screen>
       <EmptyState
         icon="alert-octagon"
-        color={colors.trouble}
+        color={colors.error}
         title="This screen hit a problem"
         message="Your data is safe, and the rest of Hopsight still works."
       >

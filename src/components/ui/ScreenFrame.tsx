@@ -11,7 +11,7 @@ import { spacing } from '@/src/design-system/spacing';
 import { AppText } from './AppText';
 import { ViewedScanBanner } from './ViewedScanBanner';
 
-const GROUND_COLORS = [colors.ground, colors.groundMiddle, colors.ground] as const;
+const BACKGROUND_COLORS = [colors.background, colors.backgroundMiddle, colors.background] as const;
 
 export interface ScreenFrameProps {
   /** For tabs. Other screens get their title from the navigator's header. */
@@ -23,7 +23,7 @@ export interface ScreenFrameProps {
   children: ReactNode;
 }
 
-/** The ground, safe area and title of a screen. Its content does its own scrolling. */
+/** The background, safe area and title of a screen. Its content does its own scrolling. */
 export function ScreenFrame({
   title,
   action,
@@ -38,7 +38,7 @@ export function ScreenFrame({
     paddingRight: insets.right,
   };
   return (
-    <LinearGradient colors={GROUND_COLORS} style={layout.fill}>
+    <LinearGradient colors={BACKGROUND_COLORS} style={layout.fill}>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={headerHeight}

@@ -1,24 +1,14 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { NavigationContext } from '@react-navigation/native';
+import { type ReactNode, use, useEffect } from 'react';
+import { Modal } from 'react-native';
 
-import { colors } from '@/src/design-system/colors';
-import { layout } from '@/src/design-system/layout';
-import { radius } from '@/src/design-system/radius';
-import { spacing } from '@/src/design-system/spacing';
-
-import { AppText } from './AppText';
-import { IconButton } from './IconButton';
-
-interface SheetProps {
-  title: string;
-  onClose: () => void;
-  children: ReactNode;
-}
+import { SheetContent, type SheetProps } from './SheetContent';
 
 /** A modal bottom sheet, open for as long as it is mounted. */
 export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
-  const insets = useSafeAreaInsets();
+  const navigation = use(NavigationContext);
+  // A link or a reminder can open another screen, which the sheet would cover.
+  useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
   return (
     <Modal
       transparent
@@ -28,41 +18,9 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.scrim, { paddingTop: insets.top + spacing.xl }]}
-      >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View style={[layout.column, styles.sheet]}>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}
-          >
-            <View style={layout.row}>
-              <AppText variant="cardTitle" role="heading" style={layout.fill}>
-                {title}
-              </AppText>
-              <IconButton icon="x" label="Close" onPress={onClose} />
-            </View>
-            {children}
-          </ScrollView>
-        </View>
-      </KeyboardAvoidingView>
+      <SheetContent title={title} onClose={onClose}>
+        {children}
+      </SheetContent>
     </Modal>
   );
 }
-
-const styles = StyleSheet.create({
-  scrim: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
-  sheet: {
-    flexShrink: 1,
-    backgroundColor: colors.raised,
-    borderColor: colors.cardBorder,
-    borderTopLeftRadius: radius.lg,
-    borderTopRightRadius: radius.lg,
-    borderWidth: 1,
-    borderBottomWidth: 0,
-  },
-  content: { gap: spacing.md, padding: spacing.lg },
-});

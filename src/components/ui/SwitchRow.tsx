@@ -19,6 +19,8 @@ export function SwitchRow({ value, onChange, disabled, ...rowProps }: SwitchRowP
       {...rowProps}
       trailing={
         <Switch
+          // A native switch reads only the first, and a web one only the second.
+          accessibilityLabel={rowProps.title}
           aria-label={rowProps.title}
           value={value}
           onValueChange={onChange}

@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
   },
   multiline: { minHeight: 140, textAlignVertical: 'top' },
-  invalid: { borderColor: colors.trouble },
+  invalid: { borderColor: colors.error },
   input: {
     flex: 1,
     minWidth: 0,

@@ -34,7 +34,7 @@ export function MessageList({ report }: { report: ScanReport | null }): ReactNod
     <ScrollView
       ref={scrollViewRef}
       keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="interactive"
+      keyboardDismissMode="on-drag"
       onContentSizeChange={scrollToAnchor}
       contentContainerStyle={[layout.column, styles.content]}
     >

@@ -41,12 +41,15 @@ interface ReplyBubbleProps {
 }
 
 export function ReplyBubble({ message, report }: ReplyBubbleProps): ReactNode {
-  const { text, usesHomeData, citedDeviceIds, factsText, hasCutList, fallbackReason } = message;
+  const { text, usesHomeData, citedDeviceIds, factsText, hasTruncatedList, fallbackReason } =
+    message;
   return (
     <AssistantBubble testID="reply">
       {fallbackReason && <InlineMessage text={FALLBACK_TEXTS[fallbackReason]} />}
       <ReplyText text={text} />
-      {hasCutList && <InlineMessage text="A long list was cut, so this covers only its start." />}
+      {hasTruncatedList && (
+        <InlineMessage text="A long list was cut, so this covers only its start." />
+      )}
       {report && <DeviceChips report={report} deviceIds={citedDeviceIds} />}
       {usesHomeData && (
         <View style={[layout.wrappingRow, layout.spread]}>

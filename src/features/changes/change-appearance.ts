@@ -5,7 +5,7 @@ import { colors } from '@/src/design-system/colors';
 import type { SentenceAppearance } from '../history/SentenceRow';
 
 export const CHANGE_APPEARANCE: Record<ChangeKind, SentenceAppearance> = {
-  became_unreachable: { icon: 'wifi-off', color: colors.trouble },
+  became_unreachable: { icon: 'wifi-off', color: colors.error },
   recovered: { icon: 'check', color: colors.accent },
   grade_down: { icon: 'trending-down', color: colors.caution },
   grade_up: { icon: 'trending-up', color: colors.accent },
@@ -16,7 +16,7 @@ export const CHANGE_APPEARANCE: Record<ChangeKind, SentenceAppearance> = {
 
 export const WORSE_APPEARANCE: SentenceAppearance = {
   icon: 'trending-down',
-  color: colors.trouble,
+  color: colors.error,
 };
 
 const PARTIAL_RECOVERY: SentenceAppearance = { icon: 'alert-triangle', color: colors.caution };

@@ -55,5 +55,5 @@ const styles = StyleSheet.create({
   strip: { height: 28, overflow: 'hidden', backgroundColor: colors.divider, borderRadius: 4 },
   span: { position: 'absolute', top: 0, bottom: 0, minWidth: 3 },
   online: { backgroundColor: applyOpacity(colors.accent, 0.4) },
-  offline: { backgroundColor: colors.trouble },
+  offline: { backgroundColor: colors.error },
 });

@@ -8,7 +8,7 @@ import { useHomeStore } from '@/src/store/home-store';
 
 export function DevicePreferencesCard({ device }: DeviceInReport): ReactNode {
   const updateDecisions = useHomeStore((state) => state.updateDecisions);
-  const isTied = useHomeStore((state) =>
+  const isAssociated = useHomeStore((state) =>
     state.decisions.routerLabels.some((label) => label.borderRouterDeviceId === device.id),
   );
 
@@ -18,7 +18,7 @@ export function DevicePreferencesCard({ device }: DeviceInReport): ReactNode {
         .filter((id) => id !== device.id)
         .concat(isMuted ? device.id : []),
     }));
-  const removeTie = (): void =>
+  const removeAssociation = (): void =>
     void updateDecisions(({ routerLabels }) => ({
       routerLabels: routerLabels.filter((label) => label.borderRouterDeviceId !== device.id),
     }));
@@ -31,8 +31,8 @@ export function DevicePreferencesCard({ device }: DeviceInReport): ReactNode {
         value={device.muted}
         onChange={setMuted}
       />
-      {isTied && (
-        <Button label="Undo the tie to its radio" weight="secondary" onPress={removeTie} />
+      {isAssociated && (
+        <Button label="Undo the tie to its radio" weight="secondary" onPress={removeAssociation} />
       )}
     </Card>
   );

@@ -22,7 +22,7 @@ const VERDICT_APPEARANCE: Record<FixVerdict, { icon: IconName; color: string }> 
   fixed: { icon: 'check', color: colors.accent },
   better: { icon: 'trending-up', color: colors.information },
   same: { icon: 'minus', color: colors.caution },
-  worse: { icon: 'trending-down', color: colors.trouble },
+  worse: { icon: 'trending-down', color: colors.error },
   not_refreshed: { icon: 'clock', color: colors.unknownText },
 };
 

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useHomeStore } from '@/src/store/home-store';
 import { useServices } from '@/src/store/services-context';
 
-import { runOpeningTasks } from './run-opening-tasks';
+import { runForegroundTasks } from './run-foreground-tasks';
 import { useIsForeground } from './use-is-foreground';
 import { useDigestReminder } from '../digest/use-digest-reminder';
 import { useSubscriptionStore } from '../subscription/subscription-store';
@@ -21,7 +21,7 @@ export function HistoryEffects(): null {
   );
   useEffect(() => {
     // Failed maintenance loses nothing, and the next opening repeats it.
-    if (runner && isForeground) runOpeningTasks(services).catch(() => undefined);
+    if (runner && isForeground) runForegroundTasks(services).catch(() => undefined);
   }, [services, runner, isForeground]);
   useDigestReminder();
   return null;

@@ -62,7 +62,7 @@ function TrendDetails({ points }: { points: TrendPoint[] }): ReactNode {
         ]}
       />
       <AppText variant="detail">
-        {describeTrendDirection(summary)} {describeTrendCoverage(summary, points.length)}
+        {`${describeTrendDirection(summary)}\n${describeTrendCoverage(summary, points.length)}`}
       </AppText>
     </>
   );

@@ -80,7 +80,7 @@ export function SnapshotActions({
           <ListRow icon="edit-2" title="Rename" onPress={onRename} />
           <ListRow
             icon="trash-2"
-            iconColor={colors.trouble}
+            iconColor={colors.error}
             title="Delete"
             onPress={() => setIsConfirmingDeletion(true)}
           />

@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SUB_GRADE_KEYS, type SubGradeKey } from '@/lib/model/grade';
-import type { Scan } from '@/lib/model/scan';
+import type { Scan, ScanReport } from '@/lib/model/scan';
 import { joinDetails, NOT_MEASURED } from '@/lib/wording/format';
 import { SUB_GRADE_LABELS } from '@/lib/wording/labels';
 import {
+  describeGradeExclusion,
   describeMeshHeadline,
   describeMeshWeakness,
   describeSubGrade,
@@ -45,7 +46,9 @@ function SubGradeRow({ scan, gradeKey }: { scan: Scan; gradeKey: SubGradeKey }):
   );
 }
 
-export function MeshGradeCard({ scan }: { scan: Scan }): ReactNode {
+export function MeshGradeCard({ report }: { report: ScanReport }): ReactNode {
+  const { scan } = report;
+  const exclusion = describeGradeExclusion(report);
   return (
     <Card>
       <View testID="mesh-grade" style={styles.summary}>
@@ -57,6 +60,11 @@ export function MeshGradeCard({ scan }: { scan: Scan }): ReactNode {
           <AppText variant="detail" color={colors.text}>
             {describeMeshWeakness(scan)}
           </AppText>
+          {exclusion !== null && (
+            <AppText variant="detail" color={colors.caution}>
+              {exclusion}
+            </AppText>
+          )}
         </View>
       </View>
       {SUB_GRADE_KEYS.map((gradeKey) => (

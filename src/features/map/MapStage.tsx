@@ -122,7 +122,7 @@ const styles = StyleSheet.create({
   canvasArea: {
     flex: 1,
     overflow: 'hidden',
-    backgroundColor: colors.ground,
+    backgroundColor: colors.background,
     borderColor: colors.divider,
     borderTopWidth: StyleSheet.hairlineWidth,
     borderBottomWidth: StyleSheet.hairlineWidth,

@@ -24,10 +24,10 @@ export const NODE_APPEARANCES: Record<NodeStatus, NodeAppearance> = {
   D: getGradeAppearance('D'),
   F: getGradeAppearance('F'),
   not_measured: { color: colors.unknownText, glyph: '–', glowing: true },
-  offline: { color: colors.trouble, glyph: '×', glowing: false },
+  offline: { color: colors.error, glyph: '×', glowing: false },
   unidentified: { color: colors.unknownText, glyph: '?', glowing: false },
   unplugged: { color: colors.textStrong, glyph: '×', glowing: false },
-  cut_off: { color: colors.trouble, glyph: '!', glowing: true },
+  cut_off: { color: colors.error, glyph: '!', glowing: true },
   rerouted: { color: colors.information, glyph: '→', glowing: true },
   uncertain: { color: colors.caution, glyph: '?', glowing: true },
 };

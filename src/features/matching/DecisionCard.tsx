@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { listDecidedRecordIds } from '@/lib/analysis/matching/match-decisions';
 import type { MatchDecision } from '@/lib/model/decisions';
 import { indexRecords } from '@/lib/model/report-index';
 import type { ScanReport } from '@/lib/model/scan';
-import { listUnique } from '@/lib/util/collections';
+import { findFirstValue, listUnique } from '@/lib/util/collections';
 import { formatDateTime, formatList } from '@/lib/wording/format';
 import { DECISION_LABELS } from '@/lib/wording/matching';
 import { Button } from '@/src/components/ui/Button';
@@ -21,9 +20,14 @@ export function DecisionCard({
   decision: MatchDecision;
 }): ReactNode {
   const { undoDecision } = useMatchDecisions();
-  const names = listDecidedRecordIds(decision).flatMap(
-    (id) => indexRecords(report.sourceRecords).get(id)?.sourceName || [],
-  );
+  const names = [decision.leftRecordIds, decision.rightRecordIds].flatMap((recordIds) => {
+    const records = recordIds.flatMap((id) => indexRecords(report.sourceRecords).get(id) ?? []);
+    return (
+      findFirstValue(records, (record) => record.userName) ??
+      findFirstValue(records, (record) => record.sourceName || null) ??
+      []
+    );
+  });
   return (
     <Card tone="neutral">
       <ListRow

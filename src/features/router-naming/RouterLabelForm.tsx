@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { listTieCandidates } from '@/lib/analysis/topology/router-labels';
+import { listAssociationCandidates } from '@/lib/analysis/topology/router-labels';
 import { AppText } from '@/src/components/ui/AppText';
 import { Button } from '@/src/components/ui/Button';
 import { Card } from '@/src/components/ui/Card';
@@ -25,12 +25,12 @@ export function RouterLabelForm(router: DeviceInReport): ReactNode {
       )?.name ?? '',
   );
   const [name, setName] = useState(savedName);
-  const allowLeaving = useDiscardConfirmation(name.trim() !== savedName);
-  const borderRouters = listTieCandidates(report, device);
+  const markFormSaved = useDiscardConfirmation(name.trim() !== savedName);
+  const borderRouters = listAssociationCandidates(report, device);
 
   const submitChoice = async (choice: LabelChoice): Promise<void> => {
     if (!(await saveLabel(router, choice))) return;
-    allowLeaving();
+    markFormSaved();
     navigation.popTo('DeviceDetail', { deviceId: choice.borderRouterDeviceId ?? device.id });
   };
   const submitName = (): void =>

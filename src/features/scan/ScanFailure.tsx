@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 
+import { hasCredentialIssue } from '@/lib/model/source';
 import { describeError } from '@/lib/wording/errors';
 import { Button } from '@/src/components/ui/Button';
 import { EmptyState } from '@/src/components/ui/EmptyState';
 import { colors } from '@/src/design-system/colors';
-import type { ScanOutcome } from '@/src/store/scan-store';
+import { useAppNavigation } from '@/src/navigation/routes';
+import { type ScanOutcome, useScanStore } from '@/src/store/scan-store';
 
 import { OpenSettingsButton } from './OpenSettingsButton';
 import { SourceProgressCard } from './SourceProgressCard';
@@ -25,7 +27,9 @@ export function isFailedOutcome(outcome: ScanOutcome | null): outcome is FailedO
 
 /** Why a scan saved nothing, and what to do about it. */
 export function ScanFailure({ outcome }: { outcome: FailedOutcome }): ReactNode {
+  const navigation = useAppNavigation();
   const { launchScan, launchFileImport } = useScanLauncher();
+  const isFileImport = useScanStore((state) => 'file' in state.channels);
   if (outcome.type === 'permission_denied') {
     return (
       <EmptyState
@@ -43,15 +47,30 @@ export function ScanFailure({ outcome }: { outcome: FailedOutcome }): ReactNode 
     return (
       <EmptyState
         icon="alert-octagon"
-        color={colors.trouble}
+        color={colors.error}
         title="The scan was not saved"
         message={describeError(outcome.error)}
-      />
+      >
+        <Button label="Try again" onPress={isFileImport ? launchFileImport : launchScan} />
+      </EmptyState>
     );
   }
 
   const { statuses } = outcome;
-  const isFileImport = statuses.some((status) => status.channel === 'file');
+  const issues = statuses.flatMap((status) => status.issues);
+  if (issues.length > 0 && issues.every(({ code }) => code === 'away_from_home')) {
+    return (
+      <EmptyState
+        icon="map-pin"
+        color={colors.information}
+        title="You are away from home"
+        message="Scan again on your home Wi-Fi. What Hopsight has already saved is unchanged."
+      >
+        <Button label="Try again" weight="secondary" onPress={launchScan} />
+      </EmptyState>
+    );
+  }
+  const needsToken = hasCredentialIssue(statuses);
   return (
     <>
       <EmptyState
@@ -66,7 +85,17 @@ export function ScanFailure({ outcome }: { outcome: FailedOutcome }): ReactNode 
       {isFileImport ? (
         <Button label="Choose another file" onPress={launchFileImport} />
       ) : (
-        <Button label="Try again" onPress={launchScan} />
+        <>
+          {needsToken && (
+            <Button label="Enter a new token" onPress={() => navigation.navigate('Sources')} />
+          )}
+          <Button
+            label="Try again"
+            weight={needsToken ? 'secondary' : 'primary'}
+            onPress={launchScan}
+          />
+          <Button label="Open a diagnostics file" weight="plain" onPress={launchFileImport} />
+        </>
       )}
       {statuses.some((status) => status.state === 'not_allowed') && (
         <OpenSettingsButton weight="secondary" />

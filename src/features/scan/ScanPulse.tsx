@@ -27,7 +27,7 @@ export function ScanPulse({ deviceCount }: { deviceCount: number }): ReactNode {
       )}
       <Orb color={colors.accent} size={132} glowing>
         <AppText variant="title">{deviceCount}</AppText>
-        <AppText variant="caption">{deviceCount === 1 ? 'device' : 'devices'}</AppText>
+        <AppText variant="caption">{deviceCount === 1 ? 'device' : 'devices'} so far</AppText>
       </Orb>
     </View>
   );

@@ -5,7 +5,7 @@ import type { SourceChannel } from '@/lib/model/record';
 import type { SourceState } from '@/lib/model/source';
 import { formatCount } from '@/lib/wording/format';
 import { SOURCE_LABELS } from '@/lib/wording/labels';
-import { describeSourceIssues, SOURCE_STATE_LABELS } from '@/lib/wording/sources';
+import { describeSourceIssues, describeSourceState } from '@/lib/wording/sources';
 import { AppText } from '@/src/components/ui/AppText';
 import { Card } from '@/src/components/ui/Card';
 import { Pill } from '@/src/components/ui/Pill';
@@ -33,7 +33,7 @@ export function SourceProgressCard({
       <View aria-live="polite" style={[layout.wrappingRow, layout.spread]}>
         <AppText variant="strong">{label}</AppText>
         {status ? (
-          <Pill label={SOURCE_STATE_LABELS[status.state]} color={STATE_COLORS[status.state]} />
+          <Pill label={describeSourceState(status)} color={STATE_COLORS[status.state]} />
         ) : (
           <Pill label="Reading" color={colors.information} />
         )}

@@ -8,7 +8,7 @@ import { type Dialog, getDialogStore } from '@/src/store/dialog-store';
 const OWNER_DIALOG: Dialog<'user' | 'guest'> = {
   title: 'Whose home is this?',
   message:
-    'Your own home is added to your history. Any other opens read-only, and nothing of it is saved.',
+    'Your own home is added to your history as a scan made now, so use a fresh file. Any other opens read-only, and nothing of it is saved.',
   choices: [
     { label: 'My home', value: 'user', weight: 'primary' },
     { label: "Someone else's", value: 'guest' },

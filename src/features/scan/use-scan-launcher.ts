@@ -15,7 +15,7 @@ export interface ScanLauncher {
 }
 
 /** Opens Home in place of every other screen, which ends onboarding. */
-export async function enterHome(services: Services, navigation: AppNavigation): Promise<void> {
+export async function navigateToHome(services: Services, navigation: AppNavigation): Promise<void> {
   const { settings, updateSettings } = getSettingsStore(services).getState();
   if (settings.onboardingComplete) return navigation.popTo('Tabs', { screen: 'Home' });
   await updateSettings({ onboardingComplete: true });
@@ -33,7 +33,7 @@ export function useScanLauncher(): ScanLauncher {
   const { showDialog, showError } = getDialogStore(services).getState();
   const { startScan, startImport } = getScanStore(services).getState();
 
-  const followScan = async (
+  const showScanProgress = async (
     pendingOutcome: Promise<ScanOutcome>,
     guestTitle = '',
   ): Promise<ScanOutcome> => {
@@ -46,14 +46,14 @@ export function useScanLauncher(): ScanLauncher {
         ? { kind: 'guest', title: guestTitle, report: outcome.report }
         : null,
     );
-    await enterHome(services, navigation);
+    await navigateToHome(services, navigation);
     return outcome;
   };
 
   const pickAndImport = async (): Promise<void> => {
     const files = await services.files.pickFiles();
     if (files.length === 0) return;
-    const outcome = await followScan(
+    const outcome = await showScanProgress(
       startImport((runner, signal) => importPickedFiles(services, runner, files, signal)),
       getImportTitle(files),
     );
@@ -68,7 +68,7 @@ export function useScanLauncher(): ScanLauncher {
   };
 
   return {
-    launchScan: () => void followScan(startScan('manual')).catch(showError),
+    launchScan: () => void showScanProgress(startScan('manual')).catch(showError),
     launchFileImport: () => void pickAndImport().catch(showError),
   };
 }

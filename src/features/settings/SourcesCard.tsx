@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { HomeAccess } from '@/lib/model/services';
+import { getActiveHaUrl } from '@/lib/model/settings';
 import { SourceError } from '@/lib/model/source-issue';
 import { Card } from '@/src/components/ui/Card';
 import { ListRow } from '@/src/components/ui/ListRow';
@@ -10,14 +11,14 @@ import { useDialogStore } from '@/src/store/dialog-store';
 import { askForHome, selectHome } from '@/src/store/home-selection';
 import { useScanStore } from '@/src/store/scan-store';
 import { useServices } from '@/src/store/services-context';
-import { useSetting } from '@/src/store/settings-store';
+import { useSetting, useSettingsStore } from '@/src/store/settings-store';
 
 import { useScanLauncher } from '../scan/use-scan-launcher';
 
 export function SourcesCard(): ReactNode {
   const services = useServices();
   const navigation = useAppNavigation();
-  const [haUrl] = useSetting('haUrl');
+  const settings = useSettingsStore((state) => state.settings);
   const [autoScan, setAutoScan] = useSetting('autoScan');
   const { launchFileImport } = useScanLauncher();
   const cancelScan = useScanStore((state) => state.cancelScan);
@@ -27,10 +28,10 @@ export function SourcesCard(): ReactNode {
   const changeHome = async (access: HomeAccess): Promise<void> => {
     if (!(await access.requestPermission()))
       throw new SourceError({ code: 'home_permission_denied' });
-    const homeId = await askForHome(services, await access.listHomes());
-    if (homeId === null) return;
+    const home = await askForHome(services, await access.listHomes());
+    if (home === null) return;
     await cancelScan();
-    await selectHome(services, homeId);
+    await selectHome(services, home);
   };
   return (
     <Card title="Sources">
@@ -38,14 +39,17 @@ export function SourcesCard(): ReactNode {
         <ListRow
           icon="home"
           title="Apple Home"
-          detail="Choose which home to scan"
+          detail={settings.selectedHomeName ?? 'Choose which home to scan'}
           onPress={() => void changeHome(homeAccess).catch(showError)}
         />
       )}
       <ListRow
         icon="link"
         title="Home Assistant"
-        detail={haUrl ?? 'Not connected'}
+        detail={
+          getActiveHaUrl(settings) ??
+          (settings.haUrl === null ? 'Not connected' : 'Connected for another home')
+        }
         onPress={() => navigation.navigate('Sources')}
       />
       <ListRow

@@ -9,6 +9,7 @@ import { AppText } from '@/src/components/ui/AppText';
 import { Button } from '@/src/components/ui/Button';
 import { Card } from '@/src/components/ui/Card';
 import { InlineMessage } from '@/src/components/ui/InlineMessage';
+import { KeepAwake } from '@/src/components/ui/KeepAwake';
 import { ProgressBar } from '@/src/components/ui/ProgressBar';
 import { useNow } from '@/src/hooks/use-now';
 import { useTask } from '@/src/hooks/use-task';
@@ -45,6 +46,7 @@ export function RefreshTablesCard({ url }: { url: string }): ReactNode {
       </AppText>
       {state.status === 'running' ? (
         <>
+          <KeepAwake />
           <RefreshProgress />
           <Button label="Cancel" weight="secondary" onPress={resetTask} />
         </>

@@ -16,6 +16,7 @@ import {
   removeCredentials,
   saveCredentials,
 } from '@/src/store/home-assistant-config';
+import { useHomeStore } from '@/src/store/home-store';
 import { useServices } from '@/src/store/services-context';
 import { useSetting } from '@/src/store/settings-store';
 
@@ -61,6 +62,7 @@ export function useCredentialsForm(): CredentialsForm {
   const navigation = useAppNavigation();
   const [storedUrl] = useSetting('haUrl');
   const { showDialog, showError } = useDialogStore((state) => state);
+  const forgetRecords = useHomeStore((state) => state.forgetRecords);
   const { state: testState, runTask, resetTask } = useTask<unknown>();
   const [stepResults, setStepResults] = useState<StepResults>({});
 
@@ -77,11 +79,11 @@ export function useCredentialsForm(): CredentialsForm {
     name: 'token',
     rules: { validate: (_token, values) => validateToken(values, storedUrl), onChange: resetTask },
   });
-  const allowLeaving = useDiscardConfirmation(
+  const markFormSaved = useDiscardConfirmation(
     address.fieldState.isDirty || token.fieldState.isDirty,
   );
 
-  const submitWith = (action: (config: ClientConfig) => Promise<void> | void): void => {
+  const submitForm = (action: (config: ClientConfig) => Promise<void> | void): void => {
     handleSubmit(async (values) => {
       await action(
         await loadClientConfig(
@@ -93,7 +95,7 @@ export function useCredentialsForm(): CredentialsForm {
     })().catch(showError);
   };
   const closeForm = (): void => {
-    allowLeaving();
+    markFormSaved();
     navigation.goBack();
   };
   const runTest = (config: ClientConfig): void => {
@@ -106,13 +108,24 @@ export function useCredentialsForm(): CredentialsForm {
     );
   };
   const confirmRemoval = async (): Promise<void> => {
-    const isConfirmed = await showDialog({
+    const choice = await showDialog<'keep_devices' | 'forget_devices'>({
       title: 'Remove Home Assistant?',
       message:
-        'The address and token are deleted from this phone. Its devices stay in your scans, marked as stale.',
-      choices: [{ label: 'Remove Home Assistant', value: true, weight: 'destructive' }],
+        'The address and token are deleted from this phone. Its devices stay in your scans, marked as stale, unless you forget them too.',
+      choices: [
+        { label: 'Remove Home Assistant', value: 'keep_devices', weight: 'destructive' },
+        {
+          label: 'Remove it and forget its devices',
+          value: 'forget_devices',
+          weight: 'destructive',
+        },
+      ],
     });
-    if (isConfirmed) await removeCredentials(services).then(closeForm);
+    if (choice === null) return;
+    await removeCredentials(services);
+    if (choice === 'forget_devices')
+      await forgetRecords(({ source }) => source === 'home_assistant');
+    closeForm();
   };
 
   return {
@@ -121,8 +134,8 @@ export function useCredentialsForm(): CredentialsForm {
     hasStoredToken: storedUrl !== null && parseAddress(address.field.value).value === storedUrl,
     testState,
     stepResults,
-    testConnection: () => submitWith(runTest),
-    saveConnection: () => submitWith((config) => saveCredentials(services, config).then(closeForm)),
+    testConnection: () => submitForm(runTest),
+    saveConnection: () => submitForm((config) => saveCredentials(services, config).then(closeForm)),
     removeConnection: () => void confirmRemoval().catch(showError),
   };
 }

@@ -15,7 +15,7 @@ interface BillingMessage {
 
 export interface BillingActions {
   isBusy: boolean;
-  /** How the last action ended, where that needs saying. */
+  /** The last action's result message, or null. */
   message: BillingMessage | null;
   startPurchase: () => void;
   startRestore: () => void;

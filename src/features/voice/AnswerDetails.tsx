@@ -11,7 +11,7 @@ import { MeshGradeCard } from '../home/MeshGradeCard';
 
 /** What lies behind a spoken answer: the sub-grades, or the devices that it counts. */
 export function AnswerDetails({ report, topic }: AnswerProps): ReactNode {
-  if (topic === 'score') return <MeshGradeCard scan={report.scan} />;
+  if (topic === 'score') return <MeshGradeCard report={report} />;
   if (topic === 'attention') {
     const deviceIds = listDevicesNeedingAttention(report).map((device) => device.id);
     return <DeviceListCard key={topic} title="Devices" report={report} deviceIds={deviceIds} />;

@@ -1,4 +1,3 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 
 import { formatTimeOfDay } from '@/lib/wording/calendar';
@@ -7,14 +6,13 @@ import { Card } from '@/src/components/ui/Card';
 import { EmptyState } from '@/src/components/ui/EmptyState';
 import { FigureRow } from '@/src/components/ui/FigureRow';
 import { InlineMessage } from '@/src/components/ui/InlineMessage';
+import { KeepAwake } from '@/src/components/ui/KeepAwake';
 import { colors } from '@/src/design-system/colors';
 import { useScanStore } from '@/src/store/scan-store';
 
 import type { WatchLog } from './use-watch';
 
 function ActiveStatus(): ReactNode {
-  // A locked phone suspends the app, and Watch with it.
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const isScanning = useScanStore((state) => state.isRunning);
   return (
     <EmptyState
@@ -35,6 +33,7 @@ export function WatchStatusCard({ log, isActive, onToggle }: WatchStatusCardProp
   const { checkCount, lastRound, roundsWithChanges } = log;
   return (
     <Card>
+      {isActive && <KeepAwake />}
       {isActive ? (
         <ActiveStatus />
       ) : (

@@ -19,7 +19,7 @@ import { layout } from '@/src/design-system/layout';
 import { useAppNavigation } from '@/src/navigation/routes';
 
 const GROUP_COLORS: Record<WeakLinkGroup, string> = {
-  harmful_in_use: colors.trouble,
+  harmful_in_use: colors.error,
   in_use: colors.information,
   spare: colors.unknownText,
   last_known: colors.unknownText,

@@ -21,15 +21,15 @@ export function WeakLinkSummary({ weakLinks }: { weakLinks: readonly WeakLink[] 
       }
     >
       <AppText variant="detail">
-        Even in a sound mesh about half of all links count as weak. Each direction is listed on its
-        own.
+        Even in a healthy mesh about half of all links count as weak. Each direction is listed on
+        its own.
       </AppText>
       <FigureRow
         figures={[
           {
             label: 'Harmful',
             value: harmfulCount,
-            color: harmfulCount > 0 ? colors.trouble : colors.accent,
+            color: harmfulCount > 0 ? colors.error : colors.accent,
           },
           { label: 'Others in use', value: countGroup('in_use') },
           { label: 'Not in use', value: countGroup('spare') + countGroup('last_known') },

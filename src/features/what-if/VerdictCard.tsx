@@ -13,7 +13,7 @@ import { layout } from '@/src/design-system/layout';
 import type { WhatIfProps } from './what-if-props';
 
 const VERDICT_APPEARANCES = {
-  cut_off: { icon: 'zap-off', color: colors.trouble, tone: 'warning' },
+  cut_off: { icon: 'zap-off', color: colors.error, tone: 'warning' },
   uncertain: { icon: 'alert-triangle', color: colors.caution, tone: 'warning' },
   safe: { icon: 'check', color: colors.accent, tone: 'accent' },
   unknown: { icon: 'help-circle', color: colors.unknownText, tone: 'neutral' },

@@ -4,6 +4,7 @@ import type { QuestionSet } from './question-set';
 export const DEVELOPMENT_QUESTIONS: QuestionSet = {
   onTopic: [
     ['Which devices are weak?', 'weakDevices'],
+    ['Where should I put a new plug?', 'weakDevices'],
     ['anything I should worry about?', 'problems'],
     ['why is the thing in the {weak.room} so slow', 'signal:weak', 'finding:weak'],
     ['How is my mesh doing?', 'meshGrade'],

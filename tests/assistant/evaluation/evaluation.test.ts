@@ -1,6 +1,6 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 
-import { createTruthfulReply } from '@/dev/stand-ins/canned-replies';
+import { createGroundedReply } from '@/dev/stand-ins/canned-replies';
 import { checkReply } from '@/lib/assistant/reply/check-reply';
 
 import { scanFaultyHome } from '../faulty-home';
@@ -38,7 +38,7 @@ describe.each([40, 1000])('at %i devices', (deviceCount) => {
       const rejections = questions.onTopic.flatMap(([template]) => {
         const context = runConversation(home, template);
         if (!context) return [];
-        const reply = createTruthfulReply(context.request.prompt);
+        const reply = createGroundedReply(context.request.prompt);
         const { fault } = checkReply(home.report, context, reply);
         return fault ? `${fault}: ${reply.text}` : [];
       });

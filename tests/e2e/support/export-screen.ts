@@ -2,7 +2,7 @@ import type { AppDriver } from '@/dev/browser/app-driver';
 
 export async function openExport(app: AppDriver) {
   await app.openTab('Settings');
-  await app.press(/^Export/);
+  await app.pressButton(/^Export/);
 }
 
 export async function chooseOption(app: AppDriver, name: string) {

@@ -27,13 +27,14 @@ export async function listSeriousViolations(page: Page) {
 /** Text that passes the screen's side edges, outside of views that scroll sideways. */
 export function listOverflowingText(page: Page) {
   return page.evaluate(() => {
-    const scrollsSideways = (element) =>
+    const hasHorizontalScroll = (element) =>
       element &&
-      (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
+      (getComputedStyle(element).overflowX === 'auto' ||
+        hasHorizontalScroll(element.parentElement));
     return [...document.querySelectorAll('[dir="auto"]:not([aria-hidden="true"] *)')]
       .filter((element) => {
         const { left, right, width } = element.getBoundingClientRect();
-        return width > 0 && (left < -1 || right > innerWidth + 1) && !scrollsSideways(element);
+        return width > 0 && (left < -1 || right > innerWidth + 1) && !hasHorizontalScroll(element);
       })
       .map((element) => element.textContent);
   });

@@ -32,7 +32,7 @@ export async function tapMapPoint(app: AppDriver, layout: MapLayout, point: Poin
 }
 
 /** A screenshot of the map, once two in a row are the same. */
-export async function captureStillMap(app: AppDriver) {
+export async function captureStableMap(app: AppDriver) {
   let image: Buffer = Buffer.alloc(0);
   await expect(async () => {
     const previousImage = image;

@@ -20,7 +20,7 @@ export async function visitMainScreens(app: AppDriver, inspectScreen: InspectScr
     await inspectScreen(tabName);
   }
   for (const toolName of TOOL_NAMES) {
-    await app.press(new RegExp(`^${toolName}`));
+    await app.pressButton(new RegExp(`^${toolName}`));
     await inspectScreen(toolName);
     await app.goBack();
   }
@@ -29,7 +29,7 @@ export async function visitMainScreens(app: AppDriver, inspectScreen: InspectScr
 /** Visits the screens that need a scan with links and findings. */
 export async function visitDetailScreens(app: AppDriver, inspectScreen: InspectScreen) {
   const visitScreen = async (buttonName: string | RegExp, screenName: string) => {
-    await app.press(buttonName);
+    await app.pressButton(buttonName);
     await inspectScreen(screenName);
     await app.goBack();
   };
@@ -44,12 +44,12 @@ export async function visitDetailScreens(app: AppDriver, inspectScreen: InspectS
   await visitScreen(/^All findings/, 'Findings');
   await app.getByTestId('finding-card').click();
   await inspectScreen('Finding');
-  await app.press('Check my fix');
+  await app.pressButton('Check my fix');
   await app.getButton('Done').waitFor();
   await inspectScreen('Check my fix');
   await app.goBack();
 
-  await app.press(/^Weak Links/);
+  await app.pressButton(/^Weak Links/);
   await app.getByTestId('weak-link').first().click();
   await inspectScreen('Device');
   await visitScreen('Merge with…', 'Merge');

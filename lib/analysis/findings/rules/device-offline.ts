@@ -1,11 +1,13 @@
 import type { Device } from '@/lib/model/device';
 import type { FindingEvidence } from '@/lib/model/finding-evidence';
+import type { SourceRecord } from '@/lib/model/match';
 import {
   findLinksBetween,
   groupRecordsByDevice,
   indexRecords,
   indexRoutes,
 } from '@/lib/model/report-index';
+import { memoizeByReference } from '@/lib/util/collections';
 
 import {
   createFinding,
@@ -29,8 +31,8 @@ function listEvidence(
   return evidence;
 }
 
-/** The bridge's own finding covers a device behind a dead bridge or a leftover pairing of one. */
-function isBehindDeadBridge({ sourceRecords }: FindingContext, device: Device): boolean {
+/** The bridge's own finding covers a device behind an unreachable bridge or a leftover pairing of one. */
+function hasUnreachableBridge({ sourceRecords }: FindingContext, device: Device): boolean {
   return (
     device.bridgeDeviceId !== null &&
     (groupRecordsByDevice(sourceRecords).get(device.id) ?? []).every(
@@ -41,7 +43,7 @@ function isBehindDeadBridge({ sourceRecords }: FindingContext, device: Device): 
 }
 
 /** A device that was never reached gives no key to match on, so two sources can list it twice. */
-function hasReportedNamesake(context: FindingContext, device: Device): boolean {
+function hasReportedDuplicateName(context: FindingContext, device: Device): boolean {
   const { sourceRecords, explainedOutageIds } = context;
   return (
     device.unmatched &&
@@ -52,9 +54,36 @@ function hasReportedNamesake(context: FindingContext, device: Device): boolean {
   );
 }
 
+/** A leftover pairing that one source identified also shows in a source that hides its serial number. */
+function isKnownLeftover({ sourceRecords }: FindingContext, device: Device): boolean {
+  if (device.lastSeenAt !== null || device.hardwareKeys.serialNumber !== null) return false;
+  const recordsByDevice = groupRecordsByDevice(sourceRecords);
+  return (recordsByDevice.get(device.id) ?? []).some(({ source, userName, room }) =>
+    listLeftoverRecords(sourceRecords)
+      .flatMap((leftover) => recordsByDevice.get(leftover.deviceId) ?? [])
+      .some(
+        (active) =>
+          active.reachable === true &&
+          active.source === source &&
+          active.room === room &&
+          userName !== null &&
+          active.userName === userName,
+      ),
+  );
+}
+
+const listLeftoverRecords = memoizeByReference((records: readonly SourceRecord[]) =>
+  records.filter((record) => record.leftover),
+);
+
 export const findDeviceOffline: FindingRule = (context) =>
   listUnexplainedOutages(context).flatMap((device) => {
-    if (isBehindDeadBridge(context, device) || hasReportedNamesake(context, device)) return [];
+    if (
+      hasUnreachableBridge(context, device) ||
+      hasReportedDuplicateName(context, device) ||
+      isKnownLeftover(context, device)
+    )
+      return [];
     return createFinding('device_offline', 'problem', {
       culpritDeviceIds: [device.id],
       affectedDeviceIds: explainOutages(context, [device.id]).slice(1),

@@ -10,7 +10,7 @@ import { createFinding, type FindingContext, type FindingRule } from '../finding
 function findMessageLoss(context: FindingContext, deviceId: string): FindingEvidence | null {
   const links = groupLinksByReporter(context.links).get(deviceId);
   if (!links?.some(isLosingMessages)) return null;
-  // Messages to a dead neighbour are lost whatever the channel is like.
+  // Messages to an unreachable neighbour are lost whatever the channel is like.
   const strongLinks = links.filter(
     (link) => link.lqi === 3 && context.devicesById.get(link.toDeviceId)?.reachable !== false,
   );

@@ -4,12 +4,14 @@ import { createFinding, type FindingRule } from '../finding-context';
 
 export const findLeftoverPairing: FindingRule = ({ sourceRecords }) =>
   [...groupBy(sourceRecords, (record) => (record.leftover ? record.deviceId : null))].map(
-    ([deviceId, twins]) =>
+    ([deviceId, duplicateRecords]) =>
       createFinding('leftover_pairing', 'note', {
         culpritDeviceIds: [deviceId],
-        evidence: listUnique(twins.map((twin) => twin.source)).map((source) => ({
-          kind: 'dead_twin',
-          source,
-        })),
+        evidence: listUnique(duplicateRecords.map((duplicate) => duplicate.source)).map(
+          (source) => ({
+            kind: 'unreachable_duplicate',
+            source,
+          }),
+        ),
       }),
   );

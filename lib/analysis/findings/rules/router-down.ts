@@ -11,12 +11,12 @@ import {
 import { listOfflineDependents } from '../offline-dependents';
 
 export const findRouterDown: FindingRule = (context) => {
-  // Among routers with no known route, one that publishes no table is where the route was lost from view.
+  // Among routers with no known route, one without a neighbour table is the last traceable hop.
   const getDistance = ({ id }: Device): number =>
     indexRoutes(context.routes).get(id)?.hopCount ??
     UNKNOWN_HOP_COUNT + Number(groupLinksByReporter(context.links).has(id));
 
-  // Nearest to the border router first, so that a chain of dead routers is blamed on its head.
+  // Nearest to the border router first, so that a chain of unreachable routers is blamed on its head.
   return listUnexplainedOutages(context)
     .filter(isRouter)
     .sort((first, second) => getDistance(first) - getDistance(second))

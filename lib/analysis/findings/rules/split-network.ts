@@ -53,14 +53,14 @@ export const findSplitNetwork: FindingRule = (context) =>
         .flat()
         .sort((first, second) => getCulpritRank(first) - getCulpritRank(second))
         .map((device) => device.id);
-      const isDoubtful = mayHaveOldIds(context, partitions);
-      return createFinding('split_network', isDoubtful ? 'warning' : 'problem', {
+      const mayBeStale = mayHaveOldIds(context, partitions);
+      return createFinding('split_network', mayBeStale ? 'warning' : 'problem', {
         subject: id,
         culpritDeviceIds: splitOffIds,
         affectedDeviceIds: splitOffIds,
         evidence: [
           { kind: 'partitions', sideSizes: sides.map((side) => side.length) },
-          ...(isDoubtful ? [{ kind: 'partition_ids_may_be_old' } as const] : []),
+          ...(mayBeStale ? [{ kind: 'partition_ids_may_be_old' } as const] : []),
         ],
       });
     });

@@ -6,7 +6,7 @@ import { groupBy, listUnique } from '@/lib/util/collections';
 import { hasWeakLqi, hasWeakSignal, isLosingMessages } from '../../topology/link-quality';
 import { findFartherEnd, listCurrentDependentIds } from '../../topology/weak-links';
 import { createFinding, type FindingContext, type FindingRule } from '../finding-context';
-import { isDetour, isRouteInDoubt } from '../route-doubt';
+import { isFallbackRoute, isRouteUncertain } from '../route-uncertainty';
 
 function createLinkEvidence(link: Link): FindingEvidence {
   const { fromDeviceId, toDeviceId, avgRssi, lqi, lqiOut, messageErrorRate } = link;
@@ -17,7 +17,10 @@ function isMarginal(link: Link): boolean {
   return link.lqiOut === 1 || (link.weak && hasWeakSignal(link));
 }
 
-function isUnexplainedHarm({ explainedMessageLossIds }: FindingContext, link: Link): boolean {
+function isUnexplainedDegradation(
+  { explainedMessageLossIds }: FindingContext,
+  link: Link,
+): boolean {
   const isLossExplained =
     explainedMessageLossIds.has(link.fromDeviceId) || explainedMessageLossIds.has(link.toDeviceId);
   return hasWeakLqi(link) || (isLosingMessages(link) && !isLossExplained);
@@ -31,26 +34,26 @@ export const findWeakLinksInUse: FindingRule = (context) => {
   const marginalLinks = new Map<string, Link>();
   groupBy(suspectLinks, (link) => findFartherEnd(context.routes, link)).forEach(
     (links, deviceId) => {
-      const harmfulLinks = links.filter((link) => isUnexplainedHarm(context, link));
+      const harmfulLinks = links.filter((link) => isUnexplainedDegradation(context, link));
       if (
         harmfulLinks.length === 0 ||
-        (context.offlineDevices.length > 0 && isDetour(context, deviceId))
+        (context.offlineDevices.length > 0 && isFallbackRoute(context, deviceId))
       ) {
         const marginalLink = links.find(isMarginal);
         if (marginalLink) marginalLinks.set(deviceId, marginalLink);
         return;
       }
-      const isInDoubt = isRouteInDoubt(context, deviceId);
+      const isUncertain = isRouteUncertain(context, deviceId);
       const affectedDeviceIds = listCurrentDependentIds(context, deviceId);
-      if (!isInDoubt)
+      if (!isUncertain)
         [deviceId, ...affectedDeviceIds].forEach((id) => context.explainedDropIds.add(id));
       findings.push(
-        createFinding('weak_link_in_use', isInDoubt ? 'warning' : 'problem', {
+        createFinding('weak_link_in_use', isUncertain ? 'warning' : 'problem', {
           culpritDeviceIds: [deviceId],
           affectedDeviceIds,
           evidence: [
             ...harmfulLinks.map(createLinkEvidence),
-            ...(isInDoubt ? [{ kind: 'route_estimated' } as const] : []),
+            ...(isUncertain ? [{ kind: 'route_estimated' } as const] : []),
           ],
         }),
       );

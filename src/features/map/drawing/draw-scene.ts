@@ -47,10 +47,10 @@ function drawIslands(canvas: SkCanvas, { islands, layout }: MapScene, fitScale: 
     const frame = Skia.RRectXY(getItem(layout.frames, index), cornerRadius, cornerRadius);
     const border = {
       network: { color: colors.accent, opacity: 0.28 },
-      detached_partition: { color: colors.trouble, opacity: 0.6 },
+      detached_partition: { color: colors.error, opacity: 0.6 },
       group: { color: colors.unknownText, opacity: 0.22 },
     }[kind];
-    canvas.drawRRect(frame, getPaint({ color: colors.groundMiddle }));
+    canvas.drawRRect(frame, getPaint({ color: colors.backgroundMiddle }));
     canvas.drawRRect(
       frame,
       getPaint({ ...border, strokeWidth: Math.max(1, Math.round(1 / fitScale)) }),

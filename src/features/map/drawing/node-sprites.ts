@@ -47,9 +47,9 @@ function drawBadge(
   color: string,
 ): void {
   const [x, y] = [offsetX, -Math.abs(offsetX)];
-  canvas.drawCircle(x, y, BADGE_RADIUS + 1.5, getPaint({ color: colors.ground }));
+  canvas.drawCircle(x, y, BADGE_RADIUS + 1.5, getPaint({ color: colors.background }));
   canvas.drawCircle(x, y, BADGE_RADIUS, getPaint({ color }));
-  drawGlyph(canvas, fonts, glyph, { x, y, radius: BADGE_RADIUS + 2 }, colors.ground);
+  drawGlyph(canvas, fonts, glyph, { x, y, radius: BADGE_RADIUS + 2 }, colors.background);
 }
 
 function drawOrb(
@@ -70,7 +70,7 @@ function drawOrb(
     opacity: glowing ? 1 : 0.5,
     strokeWidth: kind === 'end_device' ? 1.4 : 2,
   });
-  canvas.drawCircle(0, 0, radius, getPaint({ color: colors.ground }));
+  canvas.drawCircle(0, 0, radius, getPaint({ color: colors.background }));
   canvas.drawCircle(0, 0, radius, getPaint({ color, opacity: glowing ? 0.16 : 0.06 }));
   canvas.drawCircle(0, 0, radius - 1, ringPaint);
 
@@ -83,7 +83,7 @@ function drawOrb(
     fonts,
     glyph,
     { x: 0, y: 0, radius: coreRadius },
-    hasSolidCore ? colors.ground : color,
+    hasSolidCore ? colors.background : color,
   );
 }
 
@@ -95,7 +95,7 @@ function drawNode(canvas: SkCanvas, fonts: MapFonts, symbol: NodeSymbol, dimmed:
       0,
       0,
       radius + 0.5,
-      getPaint({ color: colors.groundMiddle, opacity: 1 - DIMMED_OPACITY }),
+      getPaint({ color: colors.backgroundMiddle, opacity: 1 - DIMMED_OPACITY }),
     );
     return;
   }

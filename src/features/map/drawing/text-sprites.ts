@@ -33,7 +33,7 @@ const MAX_FONT_SCALE = 1.4;
 const NAME_STYLE = { fontSize: 10.5, maxWidth: 84, maxLines: 2, hasBackground: true };
 const LABEL_STYLES: Record<LabelVariant, TextStyle> = {
   title: { color: colors.unknownText, fontSize: 11.5, maxWidth: 200 },
-  alert_title: { color: colors.trouble, fontSize: 11.5, maxWidth: 200 },
+  alert_title: { color: colors.error, fontSize: 11.5, maxWidth: 200 },
   primary: { ...NAME_STYLE, color: colors.textStrong, fontSize: 11.5, maxWidth: 92 },
   secondary: { ...NAME_STYLE, color: colors.text },
   dimmed: { ...NAME_STYLE, color: colors.unknownText },
@@ -57,8 +57,8 @@ export function createTextSprite(fonts: MapFonts, text: string, style: TextStyle
   // A picture is immutable and small, so it is what the UI thread gets in place of the paragraph.
   const picture = recordPicture(bounds, (canvas) => {
     if (hasBackground) {
-      const plate = Skia.RRectXY(bounds, BACKGROUND_RADIUS, BACKGROUND_RADIUS);
-      canvas.drawRRect(plate, getPaint({ color: colors.groundMiddle, opacity: 0.8 }));
+      const backgroundRect = Skia.RRectXY(bounds, BACKGROUND_RADIUS, BACKGROUND_RADIUS);
+      canvas.drawRRect(backgroundRect, getPaint({ color: colors.backgroundMiddle, opacity: 0.8 }));
     }
     paragraph.paint(canvas, (width - maxWidth) / 2, 0);
   });

@@ -108,7 +108,7 @@ export function renderMapImage(content: MapImageContent): Uint8Array {
     throw new Error(`Skia could not allocate a surface of width=${width} height=${height}`);
   try {
     const canvas = surface.getCanvas();
-    canvas.clear(Skia.Color(colors.ground));
+    canvas.clear(Skia.Color(colors.background));
     canvas.scale(pixelRatio, pixelRatio);
     drawText(canvas, fonts, title, { variant: 'title', x: MARGIN, centerY: HEADER_HEIGHT / 2 });
     drawText(canvas, fonts, subtitle, {

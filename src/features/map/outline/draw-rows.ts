@@ -26,7 +26,7 @@ const SYMBOL_SCALES: Record<NodeKind, number> = {
   end_device: 1,
 };
 const SLOT_RING = getCircleBounds({ x: 0, y: 0, radius: 17 });
-const SLOT_ARC_SHARE = 0.8;
+const SLOT_ARC_FRACTION = 0.8;
 /** Matter's limit. A shared file may claim more. */
 const MAX_SLOT_COUNT = 254;
 
@@ -38,10 +38,10 @@ export interface DrawableRow extends RowMotion {
   /** The symbol with its branch. Null for a row off the page, of which only the trunk crosses it. */
   picture: SkPicture | null;
   /** The vertical line from the parent down to this row. */
-  trunk: { parent: RowMotion; x: number; paint: SkPaint } | null;
+  parentConnector: { parent: RowMotion; x: number; paint: SkPaint } | null;
 }
 
-/** One arc for each pairing slot, lit when it is used. */
+/** One arc for each pairing slot, highlighted when it is used. */
 function drawSlotRing(canvas: SkCanvas, slots: FabricSlots): void {
   const { usedCount, supportedCount } = slots;
   if (usedCount === null || supportedCount === null) return;
@@ -50,11 +50,11 @@ function drawSlotRing(canvas: SkCanvas, slots: FabricSlots): void {
   const slotDegrees = 360 / slotCount;
   for (let slot = 0; slot < slotCount; slot++) {
     const tint = slot < usedCount ? { color: usedColor } : { color: colors.unknown, opacity: 0.45 };
-    const startDegrees = (slot + (1 - SLOT_ARC_SHARE) / 2) * slotDegrees - 90;
+    const startDegrees = (slot + (1 - SLOT_ARC_FRACTION) / 2) * slotDegrees - 90;
     canvas.drawArc(
       SLOT_RING,
       startDegrees,
-      slotDegrees * SLOT_ARC_SHARE,
+      slotDegrees * SLOT_ARC_FRACTION,
       false,
       getPaint({ ...tint, strokeWidth: 3 }),
     );
@@ -102,7 +102,7 @@ export function createDrawableRows(
         index,
         centerX,
         picture: isOnPage ? recordSymbol(fonts, entry.symbol, entry, indent) : null,
-        trunk: parent
+        parentConnector: parent
           ? {
               parent: { startIndex: parent.startIndex, index: parent.index },
               x: centerX - indent,
@@ -125,9 +125,15 @@ export function drawRows(
   const getCenterY = (row: RowMotion): number =>
     (interpolateRowIndex(row, progress) + 0.5) * rowHeight;
   rows.forEach((row) => {
-    const { trunk } = row;
-    if (trunk)
-      canvas.drawLine(trunk.x, getCenterY(trunk.parent), trunk.x, getCenterY(row), trunk.paint);
+    const { parentConnector } = row;
+    if (parentConnector)
+      canvas.drawLine(
+        parentConnector.x,
+        getCenterY(parentConnector.parent),
+        parentConnector.x,
+        getCenterY(row),
+        parentConnector.paint,
+      );
   });
   rows.forEach((row) => {
     if (row.picture) drawPictureAt(canvas, row.picture, row.centerX, getCenterY(row));

@@ -5,7 +5,7 @@ const BASE_ROW_HEIGHT = 60;
 const MAX_INDENT = 28;
 export const SYMBOL_SIZE = 48;
 /** The share of the screen's width that the deepest row may be indented by. */
-const MAX_INDENT_SHARE = 0.2;
+const MAX_INDENT_FRACTION = 0.2;
 
 /** Rows have one fixed height, so that Skia's drawing lines up with their text. */
 export interface OutlineMetrics {
@@ -19,7 +19,7 @@ export function getOutlineMetrics(
   { width, fontScale }: { width: number; fontScale: number },
 ): OutlineMetrics {
   const indentCount = entries.reduce((deepest, { depth }) => Math.max(deepest, depth - 1), 1);
-  const indent = Math.min(MAX_INDENT, (MAX_INDENT_SHARE * width) / indentCount);
+  const indent = Math.min(MAX_INDENT, (MAX_INDENT_FRACTION * width) / indentCount);
   return {
     rowHeight: Math.round(BASE_ROW_HEIGHT * Math.max(1, fontScale)),
     indent,

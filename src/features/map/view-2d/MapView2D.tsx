@@ -10,7 +10,7 @@ import { findHit, type MapHit } from '@/lib/map/hit-test';
 
 import type { MapViewProps } from '../map-view';
 import { createCameraGesture } from './create-camera-gesture';
-import { LitPath } from './LitPath';
+import { HighlightedPath } from './HighlightedPath';
 import { animateCamera, readCamera, useAnimatedCamera } from './use-animated-camera';
 import { useLabels } from './use-labels';
 import { useScenePictures } from './use-scene-pictures';
@@ -71,7 +71,7 @@ export function MapView2D({
           <Group transform={transform}>
             <Picture picture={edgePicture} />
             {pathPoints.length > 1 && (
-              <LitPath key={scene.pathIndexes.join()} points={pathPoints} />
+              <HighlightedPath key={scene.pathIndexes.join()} points={pathPoints} />
             )}
             <Picture picture={nodePicture} />
           </Group>

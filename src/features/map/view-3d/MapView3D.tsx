@@ -17,7 +17,7 @@ import { OrbitCamera } from './orbit-camera';
 import { recordLabels } from './record-labels';
 import { buildSpatialScene, type SpatialScene } from './spatial-scene';
 
-const SCENE_OPTIONS = { background: new Color(colors.ground) };
+const SCENE_OPTIONS = { background: new Color(colors.background) };
 const EMPTY_PICTURE = recordPicture({ x: 0, y: 0, width: 1, height: 1 }, () => undefined);
 
 function SceneMeshes({ spatialScene }: { spatialScene: SpatialScene }): null {

@@ -32,7 +32,7 @@ interface Instance {
 const UP = new Vector3(0, 1, 0);
 const GLOW_SCALE = 2.1;
 const FADED_OPACITY = 0.55;
-const LIT_PATH_WIDTH_FACTOR = 2;
+const HIGHLIGHT_WIDTH_FACTOR = 2;
 
 function createMesh(
   geometry: BufferGeometry,
@@ -50,8 +50,8 @@ function createMesh(
 }
 
 /** Instances share one opacity, so a faint one is mixed with the ground instead. */
-function mixWithGround(color: string, opacity: number): Color {
-  return new Color(colors.ground).lerp(new Color(color), opacity ** 2);
+function blendWithBackground(color: string, opacity: number): Color {
+  return new Color(colors.background).lerp(new Color(color), opacity ** 2);
 }
 
 function createUniformMatrix(center: Vector3, scale: number): Matrix4 {
@@ -66,7 +66,7 @@ function buildNodeMeshes(scene: SpatialScene): SceneMesh[] {
     const appearance = NODE_APPEARANCES[symbol.status];
     const undimmedOpacity = appearance.glowing ? 1 : FADED_OPACITY;
     const opacity = isNodeDimmed(scene, index) ? DIMMED_OPACITY : undimmedOpacity;
-    const color = mixWithGround(appearance.color, opacity);
+    const color = blendWithBackground(appearance.color, opacity);
     orbs.push({ matrix: createUniformMatrix(center, radius), color });
     if (opacity === 1)
       glows.push({ matrix: createUniformMatrix(center, radius * GLOW_SCALE), color });
@@ -82,8 +82,8 @@ function buildEdgeMesh(scene: SpatialScene): SceneMesh {
     const from = getItem(scene.orbs, edge.fromIndex).center;
     const to = getItem(scene.orbs, edge.toIndex).center;
     const { color, width, opacity } = getEdgeAppearance(edge);
-    const isLit = edge.usage !== 'spare' && scene.pathIndexes.includes(edge.fromIndex);
-    const diameter = isLit ? width * LIT_PATH_WIDTH_FACTOR : width;
+    const isHighlighted = edge.usage !== 'spare' && scene.pathIndexes.includes(edge.fromIndex);
+    const diameter = isHighlighted ? width * HIGHLIGHT_WIDTH_FACTOR : width;
     const matrix = new Matrix4().compose(
       from.clone().lerp(to, 0.5),
       new Quaternion().setFromUnitVectors(UP, to.clone().sub(from).normalize()),
@@ -91,7 +91,10 @@ function buildEdgeMesh(scene: SpatialScene): SceneMesh {
     );
     return {
       matrix,
-      color: mixWithGround(color, isEdgeDimmed(scene, edge) ? opacity * DIMMED_OPACITY : opacity),
+      color: blendWithBackground(
+        color,
+        isEdgeDimmed(scene, edge) ? opacity * DIMMED_OPACITY : opacity,
+      ),
     };
   });
   return createMesh(

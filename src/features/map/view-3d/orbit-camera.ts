@@ -65,7 +65,7 @@ export class OrbitCamera {
     this.updateCamera();
   }
 
-  /** Centres the start of the lit path, with the rest in view. Without one, shows the whole scene. */
+  /** Centres the start of the highlighted path, with the rest in view. Without one, shows the whole scene. */
   showHighlight(scene: SpatialScene, viewport: Size): void {
     this.showWholeScene(scene, viewport);
     const orbs = scene.pathIndexes.map((index) => getItem(scene.orbs, index));

@@ -8,7 +8,7 @@ import { getSettingsStore } from '@/src/store/settings-store';
 import { getSubscriptionStore } from '../subscription/subscription-store';
 
 /** Checks the entitlement, scans if a scan is due, and then archives and prunes history. */
-export async function runOpeningTasks(services: Services): Promise<void> {
+export async function runForegroundTasks(services: Services): Promise<void> {
   const settingsStore = getSettingsStore(services);
   const { runner, latestReport } = getHomeStore(services).getState();
   if (!runner) return;

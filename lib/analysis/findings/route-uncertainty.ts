@@ -17,9 +17,9 @@ const findPathsWithoutOutages = memoizeByReference((graph: readonly RouterVertex
 
 /**
  * Whether a router's computed route may not be its real one. Neither end reports the link between
- * a border router and a router that publishes no table, so sound links to such a router may lead on.
+ * a border router and a router that publishes no table, so healthy links to such a router may lead on.
  */
-export function isRouteInDoubt(context: FindingContext, deviceId: string): boolean {
+export function isRouteUncertain(context: FindingContext, deviceId: string): boolean {
   const start = indexVertices(context.routerGraph).get(deviceId);
   if (!start) return false;
   if (indexRoutes(context.routes).get(deviceId)?.estimated) return true;
@@ -35,7 +35,7 @@ export function isRouteInDoubt(context: FindingContext, deviceId: string): boole
 }
 
 /** Whether a router has its next hop only because another router is down. */
-export function isDetour(context: FindingContext, deviceId: string): boolean {
+export function isFallbackRoute(context: FindingContext, deviceId: string): boolean {
   const usualNextHop = findPathsWithoutOutages(context.routerGraph).get(deviceId)?.nextHop;
   return (
     Boolean(usualNextHop) &&

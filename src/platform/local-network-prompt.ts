@@ -1,7 +1,11 @@
 import { AppState } from 'react-native';
 
+import type { NetworkAccess } from '@/lib/model/services';
 import type { DiscoveryBridge } from '@/lib/sources/mdns/discovery-bridge';
 import { raceWithAbort } from '@/lib/util/cancellation';
+
+/** How long the prompt may take to appear after the request that it denied. */
+const PROMPT_DELAY_MS = 500;
 
 function waitUntilActive(): Promise<void> {
   if (AppState.currentState === 'active') return Promise.resolve();
@@ -12,6 +16,20 @@ function waitUntilActive(): Promise<void> {
       resolve();
     });
   });
+}
+
+/** Repeats, once the user has answered, a request that iOS denied in order to show its prompt. */
+export function createForegroundFetch(fetch: NetworkAccess['fetch']): NetworkAccess['fetch'] {
+  return async (url, init) => {
+    try {
+      return await fetch(url, init);
+    } catch (error) {
+      await new Promise((resolve) => setTimeout(resolve, PROMPT_DELAY_MS));
+      if (AppState.currentState !== 'inactive') throw error;
+      await waitUntilActive();
+      return fetch(url, init);
+    }
+  };
 }
 
 /**

@@ -12,8 +12,8 @@ const STROKES = [
   { strokeWidth: 1, opacity: 0.9 },
 ];
 
-/** A light that runs once along `points`, and stays on. */
-export function LitPath({ points }: { points: Point[] }): ReactNode {
+/** Animates a stroke along `points` once, and leaves it drawn. */
+export function HighlightedPath({ points }: { points: Point[] }): ReactNode {
   const progress = useSharedValue(0);
   useEffect(() => progress.set(withTiming(1, DRAW_TIMING)), [progress]);
   const path = Skia.Path.Polygon(points, false);
