@@ -79,10 +79,13 @@ export class AppDriver {
   }
 
   async goBack(): Promise<void> {
-    await this.page
+    const backButton = await this.page
       .getByRole('link', { name: /back/i })
       .or(this.page.getByRole('button', { name: /back$/i }))
-      .click();
+      .elementHandle();
+    await backButton?.click();
+    // The header navigates a frame after the press.
+    await backButton?.waitForElementState('hidden');
   }
 
   async waitForHome(): Promise<void> {

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useRef } from 'react';
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { layout } from '@/src/design-system/layout';
@@ -15,14 +15,11 @@ interface ScreenProps extends ScreenFrameProps {
 /** A screen that scrolls as one column of cards. */
 export function Screen({ children, scrollResetKey, ...frameProps }: ScreenProps): ReactNode {
   const padding = useContentPadding();
-  const scrollView = useRef<ScrollView>(null);
-  useEffect(() => {
-    scrollView.current?.scrollTo({ y: 0, animated: false });
-  }, [scrollResetKey]);
+
   return (
     <ScreenFrame {...frameProps}>
       <ScrollView
-        ref={scrollView}
+        key={scrollResetKey}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[layout.column, styles.content, padding]}
       >

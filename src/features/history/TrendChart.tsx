@@ -78,6 +78,8 @@ export function TrendChart({
                 : { value: score, dataPointColor: getGradeColor(gradeScore(score)) },
             )}
             interpolateMissingValues={false}
+            // Otherwise the chart's timers for unused lines run for seconds after it unmounts.
+            animateTogether
             disableScroll
             width={plotWidth}
             height={CHART_HEIGHT}
