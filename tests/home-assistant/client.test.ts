@@ -139,9 +139,9 @@ describe('a Matter server that has just started', () => {
 
 describe('a registry row that an unreachable duplicate shares', () => {
   it('gives its history to the live node', async () => {
-    const twinHome = createSimulatedHome({ seed: 8, deviceCount: 15 });
-    listMatterNodes(twinHome)[1].online = false;
-    server.state.data = buildInstanceData(twinHome);
+    const homeWithDuplicate = createSimulatedHome({ seed: 8, deviceCount: 15 });
+    listMatterNodes(homeWithDuplicate)[1].online = false;
+    server.state.data = buildInstanceData(homeWithDuplicate);
     const rows = server.state.data.replies['config/device_registry/list'];
     rows[0].identifiers.push(...rows.splice(1, 1)[0].identifiers);
     const historyRange = { start: Date.now() - 1000, end: Date.now() };

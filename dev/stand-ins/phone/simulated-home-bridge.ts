@@ -3,9 +3,14 @@ import { CLUSTER } from '@/lib/sources/matter/attribute-ids';
 import { type AttributeTree, readUint64Hex } from '@/lib/sources/matter/attribute-values';
 import type { AttributeRequest, HomeBridge, NativeError } from '@/lib/sources/phone/home-bridge';
 import { MATTER_TIMEOUT_ERROR } from '@/lib/sources/phone/read-outcome';
+import { indexBy } from '@/lib/util/collections';
 
 import { createSimulatedHome } from '@/dev/simulator/create-home';
-import { buildNodeAttributes, listMatterNodes } from '@/dev/simulator/node-attributes';
+import {
+  buildNodeAttributes,
+  listMatterNodes,
+  type PairedDevice,
+} from '@/dev/simulator/node-attributes';
 import type { SimulatedHome } from '@/dev/simulator/types';
 
 import { buildAttributeReply } from './attribute-reply';
@@ -27,6 +32,7 @@ export const GENERAL_MATTER_ERROR: NativeError = { domain: 'MTRErrorDomain', cod
 export function createSimulatedHomeBridge(getState: () => SimulatedPhoneState): HomeBridge {
   /** Null for a node that does not answer. Rendering a tree for every read would dominate a scan. */
   const treesByNodeId = new Map<string, AttributeTree | null>();
+  let listedNodesById = new Map<string, PairedDevice>();
 
   function getHome(homeId: string): SimulatedHome {
     return homeId === SECOND_HOME.id ? createSimulatedHome(SECOND_HOME_OPTIONS) : getState().home;
@@ -34,8 +40,7 @@ export function createSimulatedHomeBridge(getState: () => SimulatedPhoneState): 
 
   function renderNode({ homeId, nodeId }: AttributeRequest): AttributeTree | null {
     const home = getHome(homeId);
-    const appleNodeId = readUint64Hex(nodeId);
-    const device = listMatterNodes(home).find((node) => node.appleNodeId === appleNodeId);
+    const device = listedNodesById.get(readUint64Hex(nodeId) ?? '');
     return device?.online && getState().atHome ? buildNodeAttributes(home, device, 'phone') : null;
   }
 
@@ -45,7 +50,9 @@ export function createSimulatedHomeBridge(getState: () => SimulatedPhoneState): 
       Promise.resolve(getState().hasSecondHome ? [FIRST_HOME, SECOND_HOME] : [FIRST_HOME]),
     async listAccessories(homeId) {
       await simulateLatency(getState().latencyMs);
-      return listSimulatedAccessories(getHome(homeId), getState().atHome);
+      const home = getHome(homeId);
+      listedNodesById = indexBy(listMatterNodes(home), (node) => node.appleNodeId);
+      return listSimulatedAccessories(home, getState().atHome);
     },
     // Every simulated accessory is a Matter one, and those have no Thread characteristics.
     readCharacteristic: () => Promise.resolve(null),

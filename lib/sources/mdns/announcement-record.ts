@@ -4,7 +4,7 @@ import { omitZeroAddress } from '@/lib/sources/matter/attribute-values';
 import type { FabricMembership } from '@/lib/sources/matter/decode-fabrics';
 import { findFirstValue, listUnique } from '@/lib/util/collections';
 
-import { isMeshAddress, type MeshcopAnnouncement } from './decode-meshcop';
+import type { BorderRouterLookup } from './decode-meshcop';
 import type { RawService } from './discovery-bridge';
 import { getHostLabel } from './group-by-host';
 
@@ -26,7 +26,7 @@ function listMemberships(hostServices: RawService[]): FabricMembership[] {
 /** One record for the `_matter._tcp` instances of one host, which has one per fabric. */
 export function createAnnouncementRecord(
   hostServices: RawService[],
-  borderRouters: MeshcopAnnouncement[],
+  findBorderRouter: BorderRouterLookup,
 ): ObservedRecord | null {
   const memberships = listMemberships(hostServices).filter(
     ({ nodeId }) => nodeId !== DEFAULT_CONTROLLER_NODE_ID,
@@ -40,9 +40,7 @@ export function createAnnouncementRecord(
   const hostLabel = findFirstValue(hostServices, getHostLabel);
   const extAddress = THREAD_HOST_LABEL.test(hostLabel ?? '') ? omitZeroAddress(hostLabel) : null;
   const addresses = hostServices.flatMap((service) => service.addresses);
-  const borderRouter = borderRouters.find((router) =>
-    addresses.some((address) => isMeshAddress(address, router)),
-  );
+  const borderRouter = findFirstValue(addresses, findBorderRouter);
   const isThreadNode = extAddress !== null || borderRouter !== undefined;
   const extPanId = borderRouter?.thread.extPanId ?? null;
   const fabricIds = listUnique(memberships.map((membership) => membership.fabricScope));

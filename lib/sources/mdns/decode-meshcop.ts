@@ -1,9 +1,9 @@
 import { hex } from '@scure/base';
-import ipaddr from 'ipaddr.js';
 
 import type { RoutingRole } from '@/lib/model/thread';
 import type { BorderRouterAnnouncement } from '@/lib/sources/border-router-record';
 import { omitZeroAddress } from '@/lib/sources/matter/attribute-values';
+import { findFirstValue, groupBy, listUnique } from '@/lib/util/collections';
 
 import type { RawService } from './discovery-bridge';
 import { parseTxtRecord, readTxtHex, readTxtText, readTxtUint32 } from './txt-record';
@@ -17,7 +17,7 @@ const ROLES_BY_STATE: (RoutingRole | null)[] = [null, 'reed', 'router', 'leader'
 const IPV6_BYTE_LENGTH = 16;
 
 interface AddressPrefix {
-  address: ipaddr.IPv6;
+  addressHex: string;
   bitLength: number;
 }
 
@@ -35,14 +35,32 @@ function decodePrefix(value: Uint8Array | undefined): AddressPrefix | null {
   const [bitLength = 0, ...prefixBytes] = value ?? [];
   const isValid = prefixBytes.length <= IPV6_BYTE_LENGTH && bitLength <= prefixBytes.length * 8;
   if (bitLength === 0 || !isValid) return null;
-  const bytes = Array.from({ length: IPV6_BYTE_LENGTH }, (_, index) => prefixBytes[index] ?? 0);
-  return { address: new ipaddr.IPv6(bytes), bitLength };
+  const addressHex = hex.encode(Uint8Array.from(prefixBytes)).padEnd(IPV6_BYTE_LENGTH * 2, '0');
+  return { addressHex, bitLength };
 }
 
-export function isMeshAddress(addressHex: string, { meshPrefix }: MeshcopAnnouncement): boolean {
-  if (!meshPrefix || addressHex.length !== IPV6_BYTE_LENGTH * 2) return false;
-  const address = new ipaddr.IPv6([...hex.decode(addressHex)]);
-  return address.match(meshPrefix.address, meshPrefix.bitLength);
+function formatPrefixKey({ addressHex, bitLength }: AddressPrefix): string {
+  return `${BigInt(`0x${addressHex}`) >> BigInt(IPV6_BYTE_LENGTH * 8 - bitLength)}/${bitLength}`;
+}
+
+/** Finds a border router whose mesh prefix contains an address. */
+export type BorderRouterLookup = (addressHex: string) => MeshcopAnnouncement | null;
+
+export function createBorderRouterLookup(borderRouters: MeshcopAnnouncement[]): BorderRouterLookup {
+  const routersByPrefix = groupBy(
+    borderRouters,
+    ({ meshPrefix }) => meshPrefix && formatPrefixKey(meshPrefix),
+  );
+  const bitLengths = listUnique(
+    borderRouters.flatMap(({ meshPrefix }) => meshPrefix?.bitLength ?? []),
+  );
+  return (addressHex) =>
+    addressHex.length === IPV6_BYTE_LENGTH * 2
+      ? findFirstValue(
+          bitLengths,
+          (bitLength) => routersByPrefix.get(formatPrefixKey({ addressHex, bitLength }))?.[0],
+        )
+      : null;
 }
 
 /** Every key is optional, and a value of the wrong length counts as absent. */

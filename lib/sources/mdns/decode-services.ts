@@ -3,7 +3,11 @@ import { createBorderRouterRecord } from '@/lib/sources/border-router-record';
 import { indexBy } from '@/lib/util/collections';
 
 import { createAnnouncementRecord } from './announcement-record';
-import { decodeMeshcop, type MeshcopAnnouncement } from './decode-meshcop';
+import {
+  createBorderRouterLookup,
+  decodeMeshcop,
+  type MeshcopAnnouncement,
+} from './decode-meshcop';
 import { type RawService, SERVICE_TYPE } from './discovery-bridge';
 import { groupByHost } from './group-by-host';
 import { findMediaIdentity } from './media-identity';
@@ -46,10 +50,11 @@ export function decodeServices(
       records.push(buildRouterRecord(announcement, hostServices, knownRouters));
     }
   }
+  const findBorderRouter = createBorderRouterLookup(announcements);
   for (const hostServices of hosts) {
     // A hub or speaker announces Matter instances as a controller, and is not one more device.
     if (hostServices.some((service) => service.type !== SERVICE_TYPE.matter)) continue;
-    const record = createAnnouncementRecord(hostServices, announcements);
+    const record = createAnnouncementRecord(hostServices, findBorderRouter);
     if (record) records.push(record);
   }
   // A renamed border router is cached under both instance names for a while.
