@@ -3,11 +3,13 @@ import {
   getCircleBounds,
   getRectCenter,
   getUnionBounds,
+  isRectInside,
   type Point,
   type Rect,
   type Size,
 } from './geometry';
 import { getItem } from './get-item';
+import type { MapLayout } from './graph';
 import type { MapScene } from './scene';
 
 /** `x` and `y` are the map point at the centre of the viewport. `scale` is points per map unit. */
@@ -33,6 +35,12 @@ function fitBounds(bounds: Rect, viewport: Size, margin: number): Camera {
 /** Shows the whole map. Its scale is also the smallest that zooming allows. */
 export function getFitCamera(bounds: Rect, viewport: Size): Camera {
   return fitBounds(bounds, viewport, FIT_MARGIN);
+}
+
+/** Shows the island that contains `point`. Null when none does. */
+export function getIslandCamera(layout: MapLayout, point: Point, viewport: Size): Camera | null {
+  const frame = layout.frames.find((rect) => isRectInside({ ...point, width: 0, height: 0 }, rect));
+  return frame ? getFitCamera(frame, viewport) : null;
 }
 
 /** Shows the highlighted nodes, centred on the start of the highlighted path if there is one. */

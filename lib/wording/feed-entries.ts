@@ -60,5 +60,5 @@ export function describeFeedEntry(
 export function describeEmptyFeed({ hasHiddenChanges }: ChangeFeed): string {
   return hasHiddenChanges
     ? `No scan found a change in the last ${FREE_FEED_DAY_COUNT} days.`
-    : 'No device has joined, left, gone offline or changed its grade or role yet.';
+    : 'No device has joined, left, gone offline or changed its grade or role between two scans yet.';
 }

@@ -22,6 +22,28 @@ async function scanBeforeAndAfter(description: string, offline: string[]) {
 }
 
 describe('outages', () => {
+  it('reports no outage for a leftover pairing that a second source lists without a serial number', async () => {
+    const rawKeys = { serialNumber: 'K7Q2M9', vendorId: 4874 };
+    const scans = await scanRecords(
+      [
+        createNode('home_assistant', 'Plug', { rawKeys }),
+        createNode('home_assistant', 'Old plug', { rawKeys, reachable: false }),
+      ],
+      [
+        createNode('home', 'Plug', { rawKeys }),
+        createNode('home', 'Old plug', { userName: 'Plug', reachable: false }),
+      ],
+    );
+    expect(scans.report.findings.map(({ kind }) => kind)).toEqual(['leftover_pairing']);
+  });
+
+  it('reports an offline device that only shares its name with a reachable one', async () => {
+    const scans = await scanRecords([
+      createNode('home', 'Plug'),
+      createNode('home', 'Second plug', { userName: 'Plug', reachable: false }),
+    ]);
+    expect(scans.report.findings.map(({ kind }) => kind)).toEqual(['device_offline']);
+  });
   it('reports the controller when Wi-Fi nodes are unreachable too', async () => {
     expect(
       await listFindings('problem', 'Hub-A A-Sensor Wifi', { offline: ['A', 'Sensor', 'Wifi'] }),

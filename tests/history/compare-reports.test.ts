@@ -13,6 +13,8 @@ import { createCheckpoint } from '@/lib/util/checkpoint';
 import { describeChange } from '@/lib/wording/changes';
 import { describeWatchRound } from '@/lib/wording/watch';
 
+import { createAnswer, createFailure, createNode, scanRecords } from '../support/records';
+
 let home: SimulatedHome;
 let before: HomeState;
 beforeEach(async () => {
@@ -87,6 +89,18 @@ describe('a round of Watch', () => {
     )!;
     device.detachCount++;
     expect(await describeNextRound()).toEqual([`${device.name} dropped out and came back`]);
+  });
+
+  it('does not resolve the finding of a source that has failed', async () => {
+    const rawKeys = { extAddress: '1a2b3c4d5e6f7a8b' };
+    const phoneRecords = [createNode('matter', 'Lamp', { rawKeys })];
+    const scans = await scanRecords(phoneRecords, [
+      createNode('home_assistant', 'Lamp', { rawKeys, reachable: false }),
+    ]);
+    const firstReport = scans.report;
+    expect(scans.listFindings('source_disagreement')).toHaveLength(1);
+    await scans.runScan(createAnswer(phoneRecords), createFailure('home_assistant'));
+    expect(describeWatchRound(firstReport, scans.report)).toEqual([]);
   });
 
   it('does not say that an offline device came back', async () => {

@@ -4,6 +4,7 @@ import { canSimulateUnplug, simulateUnplug } from '@/lib/analysis/compare/what-i
 import {
   convertToScreen,
   getFitCamera,
+  getIslandCamera,
   getSceneCamera,
   MAX_SCALE,
   zoomCamera,
@@ -44,6 +45,13 @@ it('highlights both ends of a weak link for its finding', () => {
   expect([...highlightedIndexes].map((index) => report.devices[index]!.id)).toEqual(
     expect.arrayContaining(linkEndIds),
   );
+});
+
+it('zooms in on the island at a point', () => {
+  const frame = layout.frames.at(-1)!;
+  const camera = getIslandCamera(layout, { x: frame.x + 1, y: frame.y + 1 }, VIEWPORT)!;
+  expect(camera).toMatchObject({ x: frame.x + frame.width / 2, y: frame.y + frame.height / 2 });
+  expect(camera.scale).toBeGreaterThan(getFitCamera(layout.bounds, VIEWPORT).scale);
 });
 
 describe('a device in focus', () => {

@@ -4,12 +4,14 @@ import { omitMutedDevices } from '@/lib/history/build-digest';
 import { loadDigests } from '@/lib/history/digest-archive';
 import { hasEnoughScans } from '@/lib/model/digest';
 import type { ScanReport } from '@/lib/model/scan';
+import { Button } from '@/src/components/ui/Button';
 import { useHomeStore } from '@/src/store/home-store';
 
 import { DigestCards } from './DigestCards';
 import { WeekPicker } from './WeekPicker';
 import { QueryResult } from '../history/QueryResult';
 import { useHistoryQuery } from '../history/use-history-query';
+import { useScanLauncher } from '../scan/use-scan-launcher';
 
 interface DigestBrowserProps {
   report: ScanReport;
@@ -26,6 +28,7 @@ export function DigestBrowser({
 }: DigestBrowserProps): ReactNode {
   const mutedDeviceIds = useHomeStore((state) => state.decisions.mutedDeviceIds);
   const [selectedWeekStart, setSelectedWeekStart] = useState<string | null>(null);
+  const { launchScan } = useScanLauncher();
   const query = useHistoryQuery('digests', loadDigests);
   if (query.status !== 'loaded') return <QueryResult query={query} />;
 
@@ -44,6 +47,9 @@ export function DigestBrowser({
     <>
       <WeekPicker digests={digests} weekStart={digest.weekStart} onSelect={selectWeek} />
       <DigestCards report={report} digest={digest} />
+      {digest === thisWeek && !hasEnoughScans(digest) && (
+        <Button label="Scan now" icon="refresh-cw" onPress={launchScan} />
+      )}
     </>
   );
 }

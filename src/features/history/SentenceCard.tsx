@@ -33,7 +33,10 @@ export function SentenceCard({
   return (
     <Card testID={testID} style={styles.card}>
       <View style={[layout.row, styles.header]}>
-        <SentenceIcon {...appearance} />
+        <SentenceIcon
+          {...appearance}
+          color={sentences.length > 0 ? appearance.color : colors.unknownText}
+        />
         <AppText variant="cardTitle" role="heading" style={layout.fill}>
           {title}
         </AppText>

@@ -4,7 +4,13 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useDerivedValue } from 'react-native-reanimated';
 
-import { convertToScreen, getFitCamera, getSceneCamera, zoomCamera } from '@/lib/map/camera';
+import {
+  convertToScreen,
+  getFitCamera,
+  getIslandCamera,
+  getSceneCamera,
+  zoomCamera,
+} from '@/lib/map/camera';
 import { getItem } from '@/lib/map/get-item';
 import { findHit, type MapHit } from '@/lib/map/hit-test';
 
@@ -60,7 +66,9 @@ export function MapView2D({
         labelledIndex === null
           ? findHit(scene, circles, point, scale)
           : { kind: 'node', node: getItem(scene.nodes, labelledIndex) };
-      if (hit) onPress(hit);
+      if (hit) return onPress(hit);
+      const islandCamera = getIslandCamera(scene.layout, point, viewport);
+      if (islandCamera && islandCamera.scale > scale) animateCamera(camera, islandCamera);
     },
   });
 
