@@ -58,7 +58,9 @@ export async function readFiles(
       }
       const result = await decodeDiagnostics(parsed, file.name, checkpoint);
       await checkpoint();
-      const hash = await computeSha256(new TextEncoder().encode(JSON.stringify(parsed.value)));
+      const normalizedText = JSON.stringify(parsed.value);
+      await checkpoint();
+      const hash = await computeSha256(new TextEncoder().encode(normalizedText));
       contents.diagnosticsFiles.push({ ...result, hash });
     } catch (error) {
       if (!(error instanceof SourceError)) throw error;
