@@ -79,13 +79,10 @@ export class AppDriver {
   }
 
   async goBack(): Promise<void> {
-    const backButton = await this.page
+    await this.page
       .getByRole('link', { name: /back/i })
       .or(this.page.getByRole('button', { name: /back$/i }))
-      .elementHandle();
-    await backButton?.click();
-    // The header navigates a frame after the press.
-    await backButton?.waitForElementState('hidden');
+      .click();
   }
 
   async waitForHome(): Promise<void> {

@@ -161,6 +161,17 @@ describe('Matter announcements', () => {
     expect(record).toMatchObject({ transport: 'thread', thread: { extPanId: 'ab'.repeat(8) } });
   });
 
+  it.each(['fd20be89495a00020000000000000009', 'c0a80130'])(
+    'infers no transport from address %s, which is outside the prefix',
+    (address) => {
+      const [, record] = decodeRecords(
+        createRouterService({ omr: hex.decode('40fd20be89495a0001') }),
+        createMatterService({ addresses: [address] }),
+      );
+      expect(record).toMatchObject({ transport: null, thread: null });
+    },
+  );
+
   it('gives no record for an instance that a speaker publishes', () => {
     const speakerInstance = createMatterService({ addresses: HUB_HOST.addresses });
     expect(decodeRecords(HOMEPOD_MINI, speakerInstance)).toEqual([]);

@@ -41,7 +41,7 @@ export function createAnnouncementRecord(
   const extAddress = THREAD_HOST_LABEL.test(hostLabel ?? '') ? omitZeroAddress(hostLabel) : null;
   const addresses = hostServices.flatMap((service) => service.addresses);
   const borderRouter = findFirstValue(addresses, findBorderRouter);
-  const isThreadNode = extAddress !== null || borderRouter !== undefined;
+  const isThreadNode = extAddress !== null || borderRouter !== null;
   const extPanId = borderRouter?.thread.extPanId ?? null;
   const fabricIds = listUnique(memberships.map((membership) => membership.fabricScope));
 

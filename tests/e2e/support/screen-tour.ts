@@ -42,6 +42,7 @@ export async function visitDetailScreens(app: AppDriver, inspectScreen: InspectS
 
   await app.openTab('Home');
   await visitScreen(/^All findings/, 'Findings');
+  await app.waitForHome();
   await app.getByTestId('finding-card').click();
   await inspectScreen('Finding');
   await app.pressButton('Check my fix');
