@@ -113,6 +113,22 @@ test("a scan on someone else's network asks first and changes nothing", async ({
   await expect(app.getField('Need attention: 0')).toBeVisible();
 });
 
+test("forgetting Home Assistant's devices keeps those of a file", async ({
+  app,
+  homeAssistant,
+}) => {
+  await app.launchApp({ home: { phoneData: 'none' } });
+  await app.connectHomeAssistant(homeAssistant.url);
+  await app.openFiles(createFile(buildDiagnosticsText(buildScenarioHome(DEFAULT_SCENARIO))));
+  await app.pressButton('My home');
+  await app.openTab('Settings');
+  await app.pressButton(/^Home Assistant/);
+  await app.pressButton('Remove');
+  await app.pressButton('Remove it and forget its devices');
+  await app.openTab('Home');
+  await expect(app.getButton('Devices: 38')).toBeVisible();
+});
+
 test('a cut-off file is refused by name', async ({ app }) => {
   await app.launchApp();
   await app.openFiles(

@@ -124,7 +124,7 @@ export function useCredentialsForm(): CredentialsForm {
     if (choice === null) return;
     await removeCredentials(services);
     if (choice === 'forget_devices')
-      await forgetRecords(({ source }) => source === 'home_assistant');
+      await forgetRecords(({ channel }) => channel === 'home_assistant');
     closeForm();
   };
 
