@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { startOfDay } from 'date-fns/startOfDay';
 
+import { computeMeanScore } from '@/lib/analysis/scoring/score-devices';
 import type { Timestamp } from '@/lib/model/time';
 import { loadLoggedScans } from '@/lib/storage/scan-log';
 import type { HomeReader } from '@/lib/storage/schema';
@@ -26,10 +27,6 @@ export interface TrendSummary {
 
 type MeasuredPoint = TrendPoint & { score: number };
 
-function computeMean(scores: readonly number[]): number {
-  return Math.round(scores.reduce((total, score) => total + score, 0) / scores.length);
-}
-
 /** One point for each of the last `dayCount` local days, today last. A null `deviceId` is the home. */
 export async function loadTrend(
   reader: HomeReader,
@@ -46,7 +43,7 @@ export async function loadTrend(
     const scores = (scansByDay.get(day) ?? []).flatMap(
       (scan) => (deviceId === null ? scan.homeScore : scan.deviceScores[deviceId]) ?? [],
     );
-    return { day, score: scores.length > 0 ? computeMean(scores) : null };
+    return { day, score: scores.length > 0 ? computeMeanScore(scores) : null };
   });
 }
 
@@ -62,6 +59,6 @@ export function summarizeTrend(points: readonly TrendPoint[]): TrendSummary | nu
     last,
     lowest: measured.reduce((lowest, point) => (point.score <= lowest.score ? point : lowest)),
     highestScore: Math.max(...scores),
-    meanScore: computeMean(scores),
+    meanScore: computeMeanScore(scores),
   };
 }

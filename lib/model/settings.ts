@@ -50,6 +50,10 @@ export function getStorageHomeId({ selectedHomeId, firstSelectedHomeId }: Settin
     : selectedHomeId;
 }
 
+export function isFurtherHomeSelected(settings: Settings): boolean {
+  return getStorageHomeId(settings) !== PRIMARY_HOME_ID;
+}
+
 /** Null when Home Assistant is not connected, or is connected for another home. */
 export function getActiveHaUrl(settings: Settings): string | null {
   return settings.haHomeId === getStorageHomeId(settings) ? settings.haUrl : null;

@@ -15,10 +15,6 @@ export interface TimeRange {
   end: Timestamp;
 }
 
-export function isInAnyRange(at: Timestamp, ranges: readonly TimeRange[]): boolean {
-  return ranges.some((range) => range.start <= at && at < range.end);
-}
-
 export interface Clock {
   now: () => Timestamp;
 }

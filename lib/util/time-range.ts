@@ -5,3 +5,7 @@ export const ALL_TIME: TimeRange = { start: -Infinity, end: Infinity };
 export function isInRange(at: Timestamp, { start, end }: TimeRange): boolean {
   return start <= at && at < end;
 }
+
+export function isInAnyRange(at: Timestamp, ranges: readonly TimeRange[]): boolean {
+  return ranges.some((range) => isInRange(at, range));
+}

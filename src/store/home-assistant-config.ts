@@ -1,6 +1,6 @@
 import type { Services } from '@/lib/model/services';
 import { getStorageHomeId } from '@/lib/model/settings';
-import type { SourceStatus } from '@/lib/model/source';
+import { hasIssue, type SourceStatus } from '@/lib/model/source';
 import { SourceError } from '@/lib/model/source-issue';
 import { type ClientConfig, DEFAULT_TIMINGS } from '@/lib/sources/home-assistant/client-config';
 import type { Credentials } from '@/lib/sources/home-assistant/credentials';
@@ -35,13 +35,10 @@ export async function saveCredentials(
 }
 
 /** Remembers whether Home Assistant accepted the token. Never rejects. */
-export async function recordLoginResult(
-  services: Services,
-  { answered, issues }: SourceStatus,
-): Promise<void> {
+export async function recordLoginResult(services: Services, status: SourceStatus): Promise<void> {
   const { settings, updateSettings } = getSettingsStore(services).getState();
-  const haTokenRejected = issues.some(({ code }) => code === 'token_rejected');
-  if ((haTokenRejected || answered) && haTokenRejected !== settings.haTokenRejected) {
+  const haTokenRejected = hasIssue([status], 'token_rejected');
+  if ((haTokenRejected || status.answered) && haTokenRejected !== settings.haTokenRejected) {
     await updateSettings({ haTokenRejected }).catch(() => undefined);
   }
 }

@@ -1,5 +1,5 @@
 import type { HomeSummary, Services } from '@/lib/model/services';
-import { getStorageHomeId, PRIMARY_HOME_ID } from '@/lib/model/settings';
+import { getStorageHomeId, isFurtherHomeSelected } from '@/lib/model/settings';
 
 import { getDialogStore } from './dialog-store';
 import { getHomeStore } from './home-store';
@@ -25,7 +25,7 @@ export function askForHome(
 /** Such a scan has no stored device by which to recognise the home's network. */
 export function isFirstScanOfFurtherHome(services: Services): boolean {
   return (
-    getStorageHomeId(getSettingsStore(services).getState().settings) !== PRIMARY_HOME_ID &&
+    isFurtherHomeSelected(getSettingsStore(services).getState().settings) &&
     getHomeStore(services).getState().latestReport === null
   );
 }

@@ -37,8 +37,8 @@ interface ScanStoreState {
   channels: ChannelProgressMap;
   /** How the last scan ended. Null while one runs. */
   outcome: ScanOutcome | null;
-  /** Never rejects. While a scan runs, resolves with that scan's outcome. */
-  startScan: (trigger: ScanTrigger) => Promise<ScanOutcome>;
+  /** Never rejects. While a scan runs, resolves with that scan's outcome. `signal` cancels it. */
+  startScan: (trigger: ScanTrigger, signal?: AbortSignal) => Promise<ScanOutcome>;
   /** Cancels any running scan, then runs `importFiles` as a scan of the file channel. Never rejects. */
   startImport: (
     importFiles: (runner: ScanRunner, signal: AbortSignal) => Promise<ScanResult>,
@@ -133,7 +133,13 @@ export const [getScanStore, useScanStore] = defineStore<ScanStoreState>(
       isRunning: false,
       channels: {},
       outcome: null,
-      startScan: (trigger) => trackTask({}, (signal) => runScan(trigger, signal)),
+      startScan: async (trigger, signal) => {
+        const handleAbort = (): void => void get().cancelScan();
+        signal?.addEventListener('abort', handleAbort);
+        const outcome = await trackTask({}, (taskSignal) => runScan(trigger, taskSignal));
+        signal?.removeEventListener('abort', handleAbort);
+        return outcome;
+      },
       startImport: async (importFiles) => {
         await get().cancelScan();
         return trackTask({ file: {} }, async (signal) => importFiles(getRunner(), signal));

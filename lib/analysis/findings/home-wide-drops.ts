@@ -1,7 +1,8 @@
 import { isWifiOrEthernet } from '@/lib/model/record';
-import { isInAnyRange, type TimeRange, type Timestamp } from '@/lib/model/time';
+import type { TimeRange, Timestamp } from '@/lib/model/time';
 import { splitIntoBursts } from '@/lib/util/bursts';
 import { memoizeByReference } from '@/lib/util/collections';
+import { isInAnyRange } from '@/lib/util/time-range';
 
 import { THRESHOLDS } from '../thresholds';
 import type { FindingContext } from './finding-context';

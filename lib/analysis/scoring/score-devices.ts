@@ -3,7 +3,8 @@ import type { Device } from '@/lib/model/device';
 import { isWifiOrEthernet } from '@/lib/model/record';
 import type { DeviceScore, ScoreEvidence } from '@/lib/model/score';
 import type { Outage } from '@/lib/model/source';
-import { isInAnyRange, type TimeRange, type Timestamp } from '@/lib/model/time';
+import type { TimeRange, Timestamp } from '@/lib/model/time';
+import { isInAnyRange } from '@/lib/util/time-range';
 
 import { THRESHOLDS } from '../thresholds';
 import { findRestarts, isShortOutage, type WatchedDevice } from './availability';
@@ -109,8 +110,11 @@ export function scoreDevices(
   });
 }
 
+export function computeMeanScore(scores: readonly number[]): number {
+  return Math.round(scores.reduce((total, score) => total + score, 0) / scores.length);
+}
+
 export function computeHomeScore(deviceScores: readonly DeviceScore[]): number | null {
   const scores = deviceScores.map(({ score }) => score).filter((score) => score !== null);
-  if (scores.length === 0) return null;
-  return Math.round(scores.reduce((total, score) => total + score, 0) / scores.length);
+  return scores.length > 0 ? computeMeanScore(scores) : null;
 }

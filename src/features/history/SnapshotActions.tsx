@@ -31,7 +31,6 @@ export function SnapshotActions({
   const navigation = useAppNavigation();
   const canEdit = useCanUseFeature('edit_snapshots');
   const setViewedScan = useHomeStore((state) => state.setViewedScan);
-  // Asked in place, because iOS cannot present a dialog beside this sheet.
   const [isConfirmingDeletion, setIsConfirmingDeletion] = useState(false);
   const { state, runTask } = useTask();
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Scan } from '@/lib/model/scan';
-import { getStorageHomeId, PRIMARY_HOME_ID } from '@/lib/model/settings';
+import { isFurtherHomeSelected } from '@/lib/model/settings';
 import { hasCredentialIssue } from '@/lib/model/source';
 import { formatAge } from '@/lib/wording/format';
 import { describeSourceIssues } from '@/lib/wording/sources';
@@ -28,7 +28,7 @@ export function ScanSummary({ scan }: { scan: Scan }): ReactNode {
   const now = useNow();
   const isReadOnly = useIsReadOnly();
   const furtherHomeName = useSettingsStore(({ settings }) =>
-    getStorageHomeId(settings) === PRIMARY_HOME_ID ? null : settings.selectedHomeName,
+    isFurtherHomeSelected(settings) ? settings.selectedHomeName : null,
   );
   const isRunning = useScanStore((state) => state.isRunning);
   const hasLastAttemptFailed = useScanStore((state) => isFailedOutcome(state.outcome));

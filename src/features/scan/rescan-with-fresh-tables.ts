@@ -12,10 +12,7 @@ export async function rescanWithFreshTables(
   // A scan already under way may have read the devices before the user's change.
   await cancelScan();
   assertNotAborted(signal);
-  const handleAbort = (): void => void cancelScan();
-  signal.addEventListener('abort', handleAbort);
-  const outcome = await startScan('recheck');
-  signal.removeEventListener('abort', handleAbort);
+  const outcome = await startScan('recheck', signal);
   if (outcome.type === 'failed') throw outcome.error;
   return outcome.type === 'saved' ? outcome.report : null;
 }

@@ -22,10 +22,7 @@ export async function runWatchRound(
 ): Promise<WatchRound | null> {
   const scanStore = getScanStore(services);
   const before = getHomeStore(services).getState().latestReport;
-  const cancelRound = (): void => void scanStore.getState().cancelScan();
-  signal.addEventListener('abort', cancelRound);
-  const outcome = await scanStore.getState().startScan('watch');
-  signal.removeEventListener('abort', cancelRound);
+  const outcome = await scanStore.getState().startScan('watch', signal);
 
   const statuses = Object.values(scanStore.getState().channels).flatMap(
     ({ status }) => status ?? [],
